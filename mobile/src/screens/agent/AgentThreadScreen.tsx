@@ -1,0 +1,3 @@
+export function AgentThreadScreen(): null {
+  return null;
+}

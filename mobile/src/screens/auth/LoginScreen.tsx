@@ -1,0 +1,3 @@
+export function LoginScreen(): null {
+  return null;
+}

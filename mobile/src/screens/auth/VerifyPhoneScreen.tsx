@@ -1,0 +1,3 @@
+export function VerifyPhoneScreen(): null {
+  return null;
+}

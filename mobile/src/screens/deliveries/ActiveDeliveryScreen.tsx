@@ -1,0 +1,3 @@
+export function ActiveDeliveryScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DeliveryDetailScreen(): null {
+  return null;
+}

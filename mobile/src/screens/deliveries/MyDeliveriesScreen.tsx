@@ -1,0 +1,3 @@
+export function MyDeliveriesScreen(): null {
+  return null;
+}

@@ -1,0 +1,14 @@
+import type { ScreenGroup } from '../../navigation/types';
+
+import { ActiveDeliveryScreen } from './ActiveDeliveryScreen';
+import { DeliveryDetailScreen } from './DeliveryDetailScreen';
+
+export type DeliveryParamList = {
+  DeliveryDetail: { deliveryId: string; routeId?: string; origin?: { lat: number; lon: number } };
+  ActiveDelivery: { deliveryId: string };
+};
+
+export const deliveryScreens: ScreenGroup<DeliveryParamList> = {
+  DeliveryDetail: DeliveryDetailScreen,
+  ActiveDelivery: ActiveDeliveryScreen,
+};

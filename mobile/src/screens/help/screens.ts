@@ -1,0 +1,14 @@
+import type { ScreenGroup } from '../../navigation/types';
+
+import { ChatScreen } from './ChatScreen';
+import { HelpScreen } from './HelpScreen';
+
+export type HelpParamList = {
+  Help: undefined;
+  Chat: { deliveryId?: string; promptForPhoto?: boolean } | undefined;
+};
+
+export const helpScreens: ScreenGroup<HelpParamList> = {
+  Help: HelpScreen,
+  Chat: ChatScreen,
+};

@@ -1,0 +1,3 @@
+export function PersonalDataScreen(): null {
+  return null;
+}

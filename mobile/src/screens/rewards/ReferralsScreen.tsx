@@ -1,0 +1,3 @@
+export function ReferralsScreen(): null {
+  return null;
+}

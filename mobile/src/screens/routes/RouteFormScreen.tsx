@@ -1,0 +1,3 @@
+export function RouteFormScreen(): null {
+  return null;
+}

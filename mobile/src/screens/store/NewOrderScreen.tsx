@@ -1,0 +1,3 @@
+export function NewOrderScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TransferStatusScreen(): null {
+  return null;
+}
