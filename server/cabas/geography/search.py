@@ -1,0 +1,98 @@
+"""Finds towns by typed text or by map area."""
+
+from functools import cache
+from heapq import nlargest
+from itertools import islice
+from typing import NamedTuple
+
+from cabas.geography.names import POSTAL_CODE_LENGTH, normalize_town_name
+from cabas.geography.towns import (
+    Area,
+    Town,
+    iterate_area_towns,
+    list_postal_code_towns,
+    load_towns,
+)
+
+MAX_SUGGESTION_COUNT = 8
+MAX_MAP_TOWN_COUNT = 200
+# Above this size, scanning the towns by population is faster than reading the grid.
+MAX_GRID_SEARCH_SQUARE_DEGREES = 2
+
+
+class Suggestion(NamedTuple):
+    postal_code: str
+    town: Town
+
+
+def match_town(name: str, candidates: list[Town]) -> Town | None:
+    """Return the candidate that `name` denotes: by name, former name, then its first words."""
+    key = normalize_town_name(name)
+    if not key:
+        return None
+    keys = _index_name_keys()
+    for town in candidates:
+        if keys[town.name] == key:
+            return town
+    merged_towns = [
+        town for town in candidates if any(keys[former] == key for former in town.former_names)
+    ]
+    # "La Baule" for La Baule-Escoublac
+    matches = merged_towns or [town for town in candidates if keys[town.name].startswith(f"{key} ")]
+    return matches[0] if len(matches) == 1 else None
+
+
+def suggest_towns(query: str) -> list[Suggestion]:
+    """Return all towns of a whole postal code, else the largest whose code or name starts so."""
+    digits = "".join(query.split())
+    if not digits.isdecimal():
+        return _suggest_by_name(query)
+    if len(digits) == POSTAL_CODE_LENGTH:
+        return [Suggestion(digits, town) for town in list_postal_code_towns(digits)]
+    suggestions = (
+        Suggestion(postal_code, town)
+        for town in load_towns()
+        for postal_code in town.postal_codes
+        if postal_code.startswith(digits)
+    )
+    return list(islice(suggestions, MAX_SUGGESTION_COUNT))
+
+
+def list_map_towns(area: Area) -> list[Town]:
+    """Return the most populous towns of `area`, largest first."""
+    if (area.north - area.south) * (area.east - area.west) > MAX_GRID_SEARCH_SQUARE_DEGREES:
+        towns = (town for town in load_towns() if area.contains(town.centre))
+        return list(islice(towns, MAX_MAP_TOWN_COUNT))
+    return nlargest(MAX_MAP_TOWN_COUNT, iterate_area_towns(area), key=lambda town: town.population)
+
+
+def _suggest_by_name(query: str) -> list[Suggestion]:
+    prefix = normalize_town_name(query)
+    if not prefix:
+        return []
+    suggestions = (
+        Suggestion(postal_code, town)
+        for key, town in _index_by_initial().get(prefix[0], ())
+        if key.startswith(prefix)
+        for postal_code in town.postal_codes
+    )
+    return list(islice(suggestions, MAX_SUGGESTION_COUNT))
+
+
+@cache
+def _index_name_keys() -> dict[str, str]:
+    """Map each current and former town name to its normalized form."""
+    names = {name for town in load_towns() for name in (town.name, *town.former_names)}
+    return {name: normalize_town_name(name) for name in names}
+
+
+@cache
+def _index_by_initial() -> dict[str, list[tuple[str, Town]]]:
+    """Group (normalized name, town) by first letter, with and without a leading article."""
+    index: dict[str, list[tuple[str, Town]]] = {}
+    for town in load_towns():
+        key = _index_name_keys()[town.name]
+        first_word, _, remainder = key.partition(" ")
+        for entry in (key, remainder) if first_word in {"le", "la", "les", "l"} else (key,):
+            index.setdefault(entry[0], []).append((entry, town))
+    return index
