@@ -7,8 +7,8 @@ from django.utils.translation import gettext as _
 
 from cabas.core.errors import InvalidInputError
 from cabas.geography.distance import KM_PER_LATITUDE_DEGREE, Point, measure_great_circle_km
-from cabas.geography.search import match_town
 from cabas.geography.names import normalize_postal_code
+from cabas.geography.search import match_town
 from cabas.geography.towns import Town, list_department_towns, list_postal_code_towns
 
 # Arles, the largest commune of metropolitan France, reaches 35 km from its centre.

@@ -1,0 +1,18 @@
+"""Lock order: users by ascending id, then the delivery. Recheck every condition after locking.
+
+The locks are FOR NO KEY UPDATE, so inserting a row that references a locked user does not wait.
+"""
+
+from collections.abc import Iterable
+from uuid import UUID
+
+from cabas.accounts.models import User
+
+
+def lock_users(user_ids: Iterable[UUID]) -> dict[UUID, User]:
+    users = User.objects.select_for_update(no_key=True).filter(id__in=user_ids).order_by("id")
+    return {user.id: user for user in users}
+
+
+def lock_user(user_id: UUID) -> User:
+    return User.objects.select_for_update(no_key=True).get(id=user_id)

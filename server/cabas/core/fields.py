@@ -1,0 +1,36 @@
+"""Serializer fields shared by the API and the CSV import."""
+
+import math
+from typing import Any
+
+from rest_framework import serializers
+
+from cabas.core.phones import parse_mobile_phone
+
+
+class MobilePhoneField(serializers.CharField):
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(max_length=40, **kwargs)
+
+    def to_internal_value(self, data: Any) -> str:
+        return parse_mobile_phone(super().to_internal_value(data))
+
+
+class FiniteFloatField(serializers.FloatField):
+    """Refuses NaN, which passes every `min_value` and `max_value` comparison."""
+
+    def to_internal_value(self, data: Any) -> float:
+        value = super().to_internal_value(data)
+        if not math.isfinite(value):
+            self.fail("invalid")
+        return value
+
+
+class LatitudeField(FiniteFloatField):
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(min_value=-90, max_value=90, **kwargs)
+
+
+class LongitudeField(FiniteFloatField):
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(min_value=-180, max_value=180, **kwargs)

@@ -1,0 +1,192 @@
+"""Production settings. A variable read without a default is required."""
+
+from datetime import timedelta
+from pathlib import Path
+from typing import Any
+from urllib.parse import urlsplit
+
+import django_stubs_ext
+import environ
+
+django_stubs_ext.monkeypatch()
+
+env = environ.Env()
+BASE_DIR = Path(__file__).resolve().parent.parent
+
+# Secrets
+SECRET_KEY: str = env.str("SECRET_KEY")
+SECRET_KEY_FALLBACKS: list[str] = env.list("SECRET_KEY_FALLBACKS", default=[])
+ENCRYPTION_KEYS: list[str] = env.list("ENCRYPTION_KEYS")  # Fernet keys; the first one encrypts.
+PHONE_HASH_KEY: str = env.str("PHONE_HASH_KEY")
+
+# HTTP
+PUBLIC_URL: str = env.str("PUBLIC_URL").rstrip("/")
+ALLOWED_HOSTS = [urlsplit(PUBLIC_URL).hostname]
+ROOT_URLCONF = "config.urls"
+APPEND_SLASH = False
+SECURE_PROXY_SSL_HEADER = ("HTTP_X_FORWARDED_PROTO", "https")
+SECURE_SSL_REDIRECT = True
+SECURE_HSTS_SECONDS = 365 * 24 * 3600
+SECURE_HSTS_INCLUDE_SUBDOMAINS = True
+SECURE_HSTS_PRELOAD = True
+SESSION_COOKIE_SECURE = True
+CSRF_COOKIE_SECURE = True
+TRUSTED_PROXY_COUNT: int = env.int("TRUSTED_PROXY_COUNT", default=1)
+AUTH_REQUESTS_PER_IP_PER_HOUR: int = env.int("AUTH_REQUESTS_PER_IP_PER_HOUR", default=60)
+
+INSTALLED_APPS = [
+    "django.contrib.admin",
+    "django.contrib.auth",
+    "django.contrib.contenttypes",
+    "django.contrib.messages",
+    "django.contrib.postgres",
+    "django.contrib.sessions",
+    "django.contrib.staticfiles",
+    "axes",
+    "drf_spectacular",
+    "rest_framework",
+    "cabas.accounts",
+    "cabas.badges",
+    "cabas.core",
+    "cabas.deliveries",
+    "cabas.fulfillment",
+    "cabas.geography",
+    "cabas.matching",
+    "cabas.notifications",
+    "cabas.order_import",
+    "cabas.privacy",
+    "cabas.ratings",
+    "cabas.referrals",
+    "cabas.reports",
+    "cabas.routes",
+    "cabas.sms",
+    "cabas.stores",
+    "cabas.support",
+    "cabas.tracking",
+    "cabas.wallet",
+]
+
+MIDDLEWARE = [
+    "django.middleware.security.SecurityMiddleware",
+    "whitenoise.middleware.WhiteNoiseMiddleware",
+    "django.contrib.sessions.middleware.SessionMiddleware",
+    "django.middleware.locale.LocaleMiddleware",
+    "django.middleware.common.CommonMiddleware",
+    "django.middleware.csrf.CsrfViewMiddleware",
+    "django.contrib.auth.middleware.AuthenticationMiddleware",
+    "django.contrib.messages.middleware.MessageMiddleware",
+    "django.middleware.clickjacking.XFrameOptionsMiddleware",
+    "axes.middleware.AxesMiddleware",
+]
+
+TEMPLATES = [
+    {
+        "BACKEND": "django.template.backends.django.DjangoTemplates",
+        "APP_DIRS": True,
+        "OPTIONS": {
+            "context_processors": [
+                "django.template.context_processors.request",
+                "django.contrib.auth.context_processors.auth",
+                "django.contrib.messages.context_processors.messages",
+            ]
+        },
+    }
+]
+
+# Storage
+DATABASES: dict[str, dict[str, Any]] = {
+    "default": {**env.db("DATABASE_URL"), "CONN_MAX_AGE": 600, "CONN_HEALTH_CHECKS": True}
+}
+DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
+STATIC_URL = "static/"
+STATIC_ROOT = BASE_DIR / "var" / "static"
+MEDIA_ROOT = Path(env.str("MEDIA_ROOT", default=str(BASE_DIR / "var" / "media")))
+
+# Authentication
+AUTH_USER_MODEL = "accounts.User"
+AUTHENTICATION_BACKENDS = [
+    "axes.backends.AxesStandaloneBackend",
+    "django.contrib.auth.backends.ModelBackend",
+]
+PASSWORD_HASHERS = ["django.contrib.auth.hashers.Argon2PasswordHasher"]
+AUTH_PASSWORD_VALIDATORS = [
+    {"NAME": "django.contrib.auth.password_validation.MinimumLengthValidator"},
+    {"NAME": "django.contrib.auth.password_validation.CommonPasswordValidator"},
+    {"NAME": "django.contrib.auth.password_validation.NumericPasswordValidator"},
+]
+AXES_ONLY_ADMIN_SITE = True
+AXES_FAILURE_LIMIT = 5
+AXES_COOLOFF_TIME = timedelta(minutes=15)
+AXES_CLIENT_IP_CALLABLE = "cabas.core.rate_limits.get_client_ip"
+AXES_VERBOSE = False
+
+# Language and time
+LANGUAGE_CODE = "en"
+LANGUAGES = [("en", "English"), ("fr", "Français")]
+TIME_ZONE = "Europe/Paris"
+
+# API
+REST_FRAMEWORK = {
+    "DEFAULT_AUTHENTICATION_CLASSES": ["cabas.accounts.authentication.BearerAuthentication"],
+    "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
+    "DEFAULT_PARSER_CLASSES": ["cabas.api.formats.JsonParser"],
+    "DEFAULT_RENDERER_CLASSES": ["cabas.api.formats.JsonRenderer"],
+    "DEFAULT_CONTENT_NEGOTIATION_CLASS": "cabas.api.formats.JsonNegotiation",
+    "DEFAULT_SCHEMA_CLASS": "cabas.api.schema.ApiSchema",
+    "EXCEPTION_HANDLER": "cabas.api.exceptions.handle_exception",
+    "NUM_PROXIES": TRUSTED_PROXY_COUNT,
+    "TEST_REQUEST_DEFAULT_FORMAT": "json",
+}
+SPECTACULAR_SETTINGS = {
+    "TITLE": "Cabas API",
+    "VERSION": "1.0.0",
+    "CAMELIZE_NAMES": True,
+    "COMPONENT_SPLIT_REQUEST": True,
+    "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
+    "POSTPROCESSING_HOOKS": [
+        "drf_spectacular.contrib.djangorestframework_camel_case.camelize_serializer_fields",
+        "cabas.api.schema.camelize_query_parameters",
+        "drf_spectacular.hooks.postprocess_schema_enum_id_removal",
+    ],
+}
+
+# Background jobs and live events
+REDIS_URL: str = env.str("REDIS_URL")
+CELERY_BROKER_URL = REDIS_URL
+CELERY_BROKER_TRANSPORT_OPTIONS: dict[str, Any] = {"socket_connect_timeout": 1, "max_retries": 0}
+CELERY_TASK_IGNORE_RESULT = True
+CELERY_TASK_PUBLISH_RETRY = False  # Beat sweeps the outboxes, so a request never waits for Redis.
+CHANNEL_LAYERS: dict[str, dict[str, Any]] = {
+    "default": {
+        "BACKEND": "channels_redis.pubsub.RedisPubSubChannelLayer",
+        "CONFIG": {"hosts": [REDIS_URL]},
+    }
+}
+
+# Gateways
+SMS_GATEWAY = "cabas.sms.kannel.KannelSmsGateway"
+KANNEL_URL: str = env.str("KANNEL_URL")
+KANNEL_USERNAME: str = env.str("KANNEL_USERNAME")
+KANNEL_PASSWORD: str = env.str("KANNEL_PASSWORD")
+SMS_SENDER: str = env.str("SMS_SENDER", default="Cabas")
+
+GORUSH_URL: str = env.str("GORUSH_URL", default="")
+GORUSH_IOS_TOPIC: str = env.str("GORUSH_IOS_TOPIC", default="")
+PUSH_GATEWAY = (
+    "cabas.notifications.gorush.GorushPushGateway"
+    if GORUSH_URL
+    else "cabas.notifications.gateway.DisabledPushGateway"
+)
+
+PAYOUT_GATEWAY = "cabas.wallet.sepa.SepaPayoutGateway"
+PAYOUT_IBAN: str = env.str("PAYOUT_IBAN")
+PAYOUT_BIC: str = env.str("PAYOUT_BIC", default="")
+
+vars().update(env.email("EMAIL_URL"))
+EMAIL_TIMEOUT = 10
+
+# The company that runs the service, as shown in the terms, in mail and on bank transfers.
+OPERATOR_NAME: str = env.str("OPERATOR_NAME")
+OPERATOR_ADDRESS: str = env.str("OPERATOR_ADDRESS")
+OPERATOR_EMAIL: str = env.str("OPERATOR_EMAIL")
+DEFAULT_FROM_EMAIL = OPERATOR_EMAIL

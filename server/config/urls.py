@@ -1,0 +1,17 @@
+from django.contrib import admin
+from django.urls import include, path
+
+admin.site.site_header = "Cabas administration"
+admin.site.site_title = "Cabas"
+admin.site.site_url = None
+
+urlpatterns = [
+    path("", include("cabas.api.urls")),
+    path("", include("cabas.tracking.urls")),
+    path("", include("cabas.accounts.urls")),
+    path("admin/", admin.site.urls),
+]
+
+handler400 = "cabas.api.exceptions.handle_bad_request"
+handler404 = "cabas.api.exceptions.handle_not_found"
+handler500 = "cabas.api.exceptions.handle_server_error"
