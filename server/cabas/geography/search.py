@@ -30,15 +30,13 @@ def match_town(name: str, candidates: list[Town]) -> Town | None:
     key = normalize_town_name(name)
     if not key:
         return None
-    keys = _index_name_keys()
     for town in candidates:
-        if keys[town.name] == key:
+        if _get_name_key(town.name) == key:
             return town
-    merged_towns = [
-        town for town in candidates if any(keys[former] == key for former in town.former_names)
-    ]
-    # "La Baule" for La Baule-Escoublac
-    matches = merged_towns or [town for town in candidates if keys[town.name].startswith(f"{key} ")]
+    matches = [town for town in candidates if key in map(_get_name_key, town.former_names)]
+    if not matches:
+        # "La Baule" for La Baule-Escoublac
+        matches = [town for town in candidates if _get_name_key(town.name).startswith(f"{key} ")]
     return matches[0] if len(matches) == 1 else None
 
 
@@ -80,10 +78,9 @@ def _suggest_by_name(query: str) -> list[Suggestion]:
 
 
 @cache
-def _index_name_keys() -> dict[str, str]:
-    """Map each current and former town name to its normalized form."""
-    names = {name for town in load_towns() for name in (town.name, *town.former_names)}
-    return {name: normalize_town_name(name) for name in names}
+def _get_name_key(bundled_name: str) -> str:
+    """Normalize a name of the bundled data. The cache is unbounded: never pass user input."""
+    return normalize_town_name(bundled_name)
 
 
 @cache
@@ -91,7 +88,7 @@ def _index_by_initial() -> dict[str, list[tuple[str, Town]]]:
     """Group (normalized name, town) by first letter, with and without a leading article."""
     index: dict[str, list[tuple[str, Town]]] = {}
     for town in load_towns():
-        key = _index_name_keys()[town.name]
+        key = _get_name_key(town.name)
         first_word, _, remainder = key.partition(" ")
         for entry in (key, remainder) if first_word in {"le", "la", "les", "l"} else (key,):
             index.setdefault(entry[0], []).append((entry, town))
