@@ -15,7 +15,7 @@ from cabas.geography.towns import (
 )
 
 MAX_SUGGESTION_COUNT = 8
-MAX_MAP_TOWN_COUNT = 200
+MAX_MAP_TOWN_COUNT = 250
 # Above this size, scanning the towns by population is faster than reading the grid.
 MAX_GRID_SEARCH_SQUARE_DEGREES = 2
 
