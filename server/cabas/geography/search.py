@@ -17,7 +17,7 @@ from cabas.geography.towns import (
 MAX_SUGGESTION_COUNT = 8
 MAX_MAP_TOWN_COUNT = 250
 # Above this size, scanning the towns by population is faster than reading the grid.
-MAX_GRID_SEARCH_SQUARE_DEGREES = 2
+MAX_GRID_SEARCH_SPAN_DEGREES = 2
 
 
 class Suggestion(NamedTuple):
@@ -49,7 +49,7 @@ def suggest_towns(query: str) -> list[Suggestion]:
         return [Suggestion(digits, town) for town in list_postal_code_towns(digits)]
     suggestions = (
         Suggestion(postal_code, town)
-        for town in load_towns()
+        for town in _index_by_code_prefix().get(digits[:2], ())
         for postal_code in town.postal_codes
         if postal_code.startswith(digits)
     )
@@ -58,7 +58,7 @@ def suggest_towns(query: str) -> list[Suggestion]:
 
 def list_map_towns(area: Area) -> list[Town]:
     """Return the most populous towns of `area`, largest first."""
-    if (area.north - area.south) * (area.east - area.west) > MAX_GRID_SEARCH_SQUARE_DEGREES:
+    if max(area.north - area.south, area.east - area.west) > MAX_GRID_SEARCH_SPAN_DEGREES:
         towns = (town for town in load_towns() if area.contains(town.centre))
         return list(islice(towns, MAX_MAP_TOWN_COUNT))
     return nlargest(MAX_MAP_TOWN_COUNT, iterate_area_towns(area), key=lambda town: town.population)
@@ -81,6 +81,16 @@ def _suggest_by_name(query: str) -> list[Suggestion]:
 def _get_name_key(bundled_name: str) -> str:
     """Normalize a name of the bundled data. The cache is unbounded: never pass user input."""
     return normalize_town_name(bundled_name)
+
+
+@cache
+def _index_by_code_prefix() -> dict[str, list[Town]]:
+    """Group the towns by the first two digits of their postal codes."""
+    index: dict[str, list[Town]] = {}
+    for town in load_towns():
+        for prefix in {postal_code[:2] for postal_code in town.postal_codes}:
+            index.setdefault(prefix, []).append(town)
+    return index
 
 
 @cache

@@ -76,6 +76,10 @@ def iterate_area_towns(area: Area) -> Iterator[Town]:
                     yield town
 
 
+def is_town_centre(point: Point) -> bool:
+    return any(iterate_area_towns(Area(*point, *point)))
+
+
 def _parse_town(row: dict[str, str]) -> Town:
     return Town(
         name=row["name"],
