@@ -23,6 +23,272 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /routes:
+    get:
+      operationId: routesList
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - routes
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedRouteList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: routesCreate
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+        description: Repeating a request with the same key returns the object of the
+          first one.
+      tags:
+      - routes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RouteInputRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Route'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /routes/{routeId}:
+    get:
+      operationId: routesRetrieve
+      parameters:
+      - in: path
+        name: routeId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - routes
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Route'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    put:
+      operationId: routesUpdate
+      parameters:
+      - in: path
+        name: routeId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - routes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RouteInputRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Route'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: routesPartialUpdate
+      parameters:
+      - in: path
+        name: routeId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - routes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedRouteInputRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Route'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: routesDestroy
+      parameters:
+      - in: path
+        name: routeId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - routes
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /towns:
+    get:
+      operationId: townsList
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: query
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 100
+        description: Start of a postal code or town name.
+        required: true
+      tags:
+      - towns
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedTownSuggestionList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /towns/area:
+    get:
+      operationId: townsAreaList
+      description: List the most populous towns of an area, largest first.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: east
+        schema:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        required: true
+      - in: query
+        name: north
+        schema:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        required: true
+      - in: query
+        name: south
+        schema:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        required: true
+      - in: query
+        name: west
+        schema:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        required: true
+      tags:
+      - towns
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedMapTownList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
 components:
   schemas:
     Error:
@@ -42,6 +308,235 @@ components:
             type: array
             items:
               type: string
+    MapTown:
+      type: object
+      properties:
+        name:
+          type: string
+        lat:
+          type: number
+          format: double
+        lon:
+          type: number
+          format: double
+        population:
+          type: integer
+      required:
+      - lat
+      - lon
+      - name
+      - population
+    PaginatedMapTownList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/MapTown'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedRouteList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Route'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedTownSuggestionList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/TownSuggestion'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PatchedRouteInputRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 40
+        start:
+          $ref: '#/components/schemas/RouteEndpointInputRequest'
+        end:
+          $ref: '#/components/schemas/RouteEndpointInputRequest'
+        days:
+          type: array
+          items:
+            type: integer
+            maximum: 6
+            minimum: 0
+          description: Monday is 0.
+          maxItems: 7
+        departTime:
+          type: string
+          format: time
+          description: HH:mm in Europe/Paris.
+        alertsEnabled:
+          type: boolean
+    Route:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        start:
+          allOf:
+          - $ref: '#/components/schemas/RouteEndpoint'
+          readOnly: true
+        end:
+          allOf:
+          - $ref: '#/components/schemas/RouteEndpoint'
+          readOnly: true
+        polyline:
+          type: string
+          readOnly: true
+          description: Encoded polyline, 5 decimals.
+        days:
+          type: array
+          items:
+            type: integer
+        departTime:
+          type: string
+          readOnly: true
+          description: HH:mm in Europe/Paris.
+        alertsEnabled:
+          type: boolean
+      required:
+      - alertsEnabled
+      - days
+      - departTime
+      - end
+      - id
+      - name
+      - polyline
+      - start
+    RouteEndpoint:
+      type: object
+      properties:
+        address:
+          type: string
+        postalCode:
+          type: string
+        town:
+          type: string
+        lat:
+          type: number
+          format: double
+        lon:
+          type: number
+          format: double
+        hasPin:
+          type: boolean
+          description: False when lat and lon are the town's centre.
+      required:
+      - address
+      - hasPin
+      - lat
+      - lon
+      - postalCode
+      - town
+    RouteEndpointInputRequest:
+      type: object
+      properties:
+        postalCode:
+          type: string
+          minLength: 1
+          maxLength: 12
+        town:
+          type: string
+          maxLength: 100
+        address:
+          type: string
+          maxLength: 200
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+          nullable: true
+        lon:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+          nullable: true
+      required:
+      - postalCode
+    RouteInputRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 40
+        start:
+          $ref: '#/components/schemas/RouteEndpointInputRequest'
+        end:
+          $ref: '#/components/schemas/RouteEndpointInputRequest'
+        days:
+          type: array
+          items:
+            type: integer
+            maximum: 6
+            minimum: 0
+          description: Monday is 0.
+          maxItems: 7
+        departTime:
+          type: string
+          format: time
+          description: HH:mm in Europe/Paris.
+        alertsEnabled:
+          type: boolean
+      required:
+      - days
+      - departTime
+      - end
+      - name
+      - start
+    TownSuggestion:
+      type: object
+      properties:
+        postalCode:
+          type: string
+        name:
+          type: string
+        lat:
+          type: number
+          format: double
+        lon:
+          type: number
+          format: double
+        needsPin:
+          type: boolean
+          description: The centre is too coarse to stand for an address.
+      required:
+      - lat
+      - lon
+      - name
+      - needsPin
+      - postalCode
     User:
       type: object
       properties:

@@ -14,6 +14,8 @@ from cabas.geography.towns import (
     load_towns,
 )
 
+ARTICLES = ("le", "la", "les", "l")
+SAINT_TITLES = ("saint", "sainte")
 MAX_SUGGESTION_COUNT = 8
 MAX_MAP_TOWN_COUNT = 250
 # Above this size, scanning the towns by population is faster than reading the grid.
@@ -34,7 +36,7 @@ def match_town(name: str, candidates: list[Town]) -> Town | None:
         if _get_name_key(town.name) == key:
             return town
     matches = [town for town in candidates if key in map(_get_name_key, town.former_names)]
-    if not matches:
+    if not matches and not set(key.split()) <= {*ARTICLES, *SAINT_TITLES}:
         # "La Baule" for La Baule-Escoublac
         matches = [town for town in candidates if _get_name_key(town.name).startswith(f"{key} ")]
     return matches[0] if len(matches) == 1 else None
@@ -100,6 +102,6 @@ def _index_by_initial() -> dict[str, list[tuple[str, Town]]]:
     for town in load_towns():
         key = _get_name_key(town.name)
         first_word, _, remainder = key.partition(" ")
-        for entry in (key, remainder) if first_word in {"le", "la", "les", "l"} else (key,):
+        for entry in (key, remainder) if first_word in ARTICLES else (key,):
             index.setdefault(entry[0], []).append((entry, town))
     return index

@@ -56,7 +56,7 @@ class RouteDetailView(DelivererView):
         fields = self.validate_body(RouteInputSerializer, partial=True)
         return respond_with_route(update_route(user=self.user, route_id=route_id, **fields))
 
-    @extend_schema(responses={204: None})
+    @extend_schema(request=None, responses={204: None})
     def delete(self, request: Request, route_id: UUID) -> Response:
         delete_route(user=self.user, route_id=route_id)
         return Response(status=204)
