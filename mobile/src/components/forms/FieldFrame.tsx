@@ -1,0 +1,52 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { FieldError } from './FieldError';
+import { spacing } from '../../constants/theme';
+import { Text } from '../ui/Text';
+
+type FieldFrameProps = PropsWithChildren<{
+  label: string;
+  hint?: string;
+  error?: string;
+  optional?: boolean;
+}>;
+
+/** The label above a control, and its error or hint below. */
+export function FieldFrame({
+  label,
+  hint,
+  error,
+  optional,
+  children,
+}: FieldFrameProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.field}>
+      <View style={styles.labelRow}>
+        <Text variant="smallStrong" style={styles.label}>
+          {label}
+        </Text>
+        {optional && (
+          <Text variant="caption" tone="secondary">
+            {t('common.form.optional')}
+          </Text>
+        )}
+      </View>
+      {children}
+      <FieldError message={error} />
+      {hint && !error ? (
+        <Text variant="small" tone="secondary">
+          {hint}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  labelRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  label: { flex: 1 },
+});

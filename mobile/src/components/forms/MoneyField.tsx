@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import type { FieldValues } from 'react-hook-form';
+
+import { TextField, type TextFieldProps } from './TextField';
+import { formatAmountInput } from '../../utils/money';
+
+/** Holds the typed text. Validate it with `amountSchema`, which outputs cents. */
+export function MoneyField<Values extends FieldValues, Output = Values>(
+  props: TextFieldProps<Values, Output>,
+): ReactElement {
+  return (
+    <TextField
+      inputMode="decimal"
+      autoComplete="off"
+      placeholder={formatAmountInput(0)}
+      suffix="€"
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { FieldError } from './FieldError';
+import type { FieldProps } from './fieldProps';
+import { MIN_TARGET_SIZE, spacing } from '../../constants/theme';
+import { Switch } from '../ui/Switch';
+import { Text } from '../ui/Text';
+
+export function SwitchField<Values extends FieldValues, Output = Values>({
+  control,
+  name,
+  label,
+  hint,
+}: Omit<FieldProps<Values, Output>, 'optional'>): ReactElement {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <View style={styles.field}>
+      <View style={styles.row}>
+        <View style={styles.texts}>
+          <Text variant="bodyStrong">{label}</Text>
+          {hint ? (
+            <Text variant="small" tone="secondary">
+              {hint}
+            </Text>
+          ) : null}
+        </View>
+        <Switch label={label} value={Boolean(field.value)} onChange={field.onChange} />
+      </View>
+      <FieldError message={fieldState.error?.message} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: spacing.xs },
+  row: { minHeight: MIN_TARGET_SIZE, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  texts: { flex: 1 },
+});

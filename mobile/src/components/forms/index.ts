@@ -1,0 +1,17 @@
+export { amountSchema } from './amountSchema';
+export { CheckboxField } from './CheckboxField';
+export { ChoiceField } from './ChoiceField';
+export { CodeField } from './CodeField';
+export { DateField } from './DateField';
+export { FieldError } from './FieldError';
+export { FieldFrame } from './FieldFrame';
+export { FieldRow } from './FieldRow';
+export { FormSection } from './FormSection';
+export { Input } from './Input';
+export { MoneyField } from './MoneyField';
+export { PickerButton } from './PickerButton';
+export { StepperField } from './StepperField';
+export { SwitchField } from './SwitchField';
+export { TextField } from './TextField';
+export { TimeField } from './TimeField';
+export { useDiscardGuard } from './useDiscardGuard';

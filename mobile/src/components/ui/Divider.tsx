@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { createStyles } from '../../context/ThemeContext';
+
+export function Divider(): ReactElement {
+  const styles = useStyles();
+  return <View style={styles.divider} />;
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  divider: { height: 1, alignSelf: 'stretch', backgroundColor: colors.divider },
+}));
