@@ -1,7 +1,8 @@
 /** Formats instants in a given time zone, whatever the phone's own zone is. */
+import { i18n } from '../locales/i18n';
+
 import { addPlainDays, formatPlainDate } from './plainDates';
 import { DEFAULT_TIME_ZONE, getToday, toWallClock, type Instant } from './timeZones';
-import { i18n } from '../locales/i18n';
 
 const MS_PER_MINUTE = 60_000;
 

@@ -1,5 +1,6 @@
-import { formatNumber, NO_BREAK_SPACE } from './numbers';
 import { getLanguage } from '../locales/i18n';
+
+import { formatNumber, NO_BREAK_SPACE } from './numbers';
 
 const MINUS_SIGN = '\u2212';
 const MAX_AMOUNT_CENTS = 999_999_999;

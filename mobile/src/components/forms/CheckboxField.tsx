@@ -3,13 +3,14 @@ import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { FieldError } from './FieldError';
-import type { FieldProps } from './fieldProps';
 import { MIN_TARGET_SIZE } from '../../constants/theme';
 import { createStyles } from '../../context/ThemeContext';
 import { Icon } from '../ui/Icon';
 import { PressableScale } from '../ui/PressableScale';
 import { Text } from '../ui/Text';
+
+import { FieldError } from './FieldError';
+import type { FieldProps } from './fieldProps';
 
 export function CheckboxField<Values extends FieldValues, Output = Values>({
   control,

@@ -2,12 +2,13 @@ import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { FieldFrame } from './FieldFrame';
-import type { FieldProps } from './fieldProps';
 import { spacing } from '../../constants/theme';
 import { Chip } from '../ui/Chip';
-import type { Option, OptionValue } from '../ui/option';
 import { SegmentedControl } from '../ui/SegmentedControl';
+import type { Option, OptionValue } from '../ui/option';
+
+import { FieldFrame } from './FieldFrame';
+import type { FieldProps } from './fieldProps';
 
 type ChoiceFieldProps<Values extends FieldValues, Output> = FieldProps<Values, Output> & {
   options: readonly Option<OptionValue>[];

@@ -2,12 +2,13 @@ import { useState, type ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { StyleSheet, TextInput, View } from 'react-native';
 
-import { FieldError } from './FieldError';
-import type { FieldProps } from './fieldProps';
-import { useInputStyles } from './inputStyles';
 import { spacing } from '../../constants/theme';
 import { MAX_COMPACT_FONT_SCALE } from '../../constants/typography';
 import { Text } from '../ui/Text';
+
+import { FieldError } from './FieldError';
+import type { FieldProps } from './fieldProps';
+import { useInputStyles } from './inputStyles';
 
 type CodeFieldProps<Values extends FieldValues, Output> = Pick<
   FieldProps<Values, Output>,

@@ -3,12 +3,13 @@ import { useState, type ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FieldFrame } from './FieldFrame';
-import type { FieldProps } from './fieldProps';
-import { PickerButton } from './PickerButton';
 import { useDevice } from '../../context/DeviceContext';
 import { formatPlainDate, toLocalDate, toPlainDate } from '../../utils/plainDates';
 import { getToday } from '../../utils/timeZones';
+
+import { FieldFrame } from './FieldFrame';
+import { PickerButton } from './PickerButton';
+import type { FieldProps } from './fieldProps';
 
 type DateFieldProps<Values extends FieldValues, Output> = FieldProps<Values, Output> & {
   minimumDate?: string;

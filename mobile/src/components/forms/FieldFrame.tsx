@@ -2,9 +2,10 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { FieldError } from './FieldError';
 import { spacing } from '../../constants/theme';
 import { Text } from '../ui/Text';
+
+import { FieldError } from './FieldError';
 
 type FieldFrameProps = PropsWithChildren<{
   label: string;

@@ -5,12 +5,13 @@ import { useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
-import { useInputStyles } from './inputStyles';
 import { fontFamilies, MAX_FONT_SCALE } from '../../constants/typography';
 import { createStyles, useTheme } from '../../context/ThemeContext';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
+
+import { useInputStyles } from './inputStyles';
 
 export type InputProps = Omit<TextInputProps, 'style'> & {
   ref?: Ref<TextInput>;

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
-import { TextField, type TextFieldProps } from './TextField';
 import { formatAmountInput } from '../../utils/money';
+
+import { TextField, type TextFieldProps } from './TextField';
 
 /** Holds the typed text. Validate it with `amountSchema`, which outputs cents. */
 export function MoneyField<Values extends FieldValues, Output = Values>(

@@ -2,11 +2,12 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
-import { useInputStyles } from './inputStyles';
 import { spacing } from '../../constants/theme';
 import { Icon } from '../ui/Icon';
 import { PressableScale } from '../ui/PressableScale';
 import { Text } from '../ui/Text';
+
+import { useInputStyles } from './inputStyles';
 
 type PickerButtonProps = {
   label: string;

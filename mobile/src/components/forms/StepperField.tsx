@@ -5,11 +5,12 @@ import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
+import { IconButton } from '../ui/IconButton';
+import { Text } from '../ui/Text';
+
 import { FieldFrame } from './FieldFrame';
 import type { FieldProps } from './fieldProps';
 import { useInputStyles } from './inputStyles';
-import { IconButton } from '../ui/IconButton';
-import { Text } from '../ui/Text';
 
 type StepperFieldProps<Values extends FieldValues, Output> = FieldProps<Values, Output> & {
   min: number;

@@ -2,11 +2,12 @@ import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { FieldError } from './FieldError';
-import type { FieldProps } from './fieldProps';
 import { MIN_TARGET_SIZE, spacing } from '../../constants/theme';
 import { Switch } from '../ui/Switch';
 import { Text } from '../ui/Text';
+
+import { FieldError } from './FieldError';
+import type { FieldProps } from './fieldProps';
 
 export function SwitchField<Values extends FieldValues, Output = Values>({
   control,

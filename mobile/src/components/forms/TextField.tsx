@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 
 import { FieldFrame } from './FieldFrame';
-import type { FieldProps } from './fieldProps';
 import { Input, type InputProps } from './Input';
+import type { FieldProps } from './fieldProps';
 
 export type TextFieldProps<Values extends FieldValues, Output> = FieldProps<Values, Output> &
   Omit<InputProps, 'value' | 'invalid' | 'ref'>;

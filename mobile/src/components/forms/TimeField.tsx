@@ -2,11 +2,12 @@ import Clock from 'lucide-react-native/icons/clock';
 import { useState, type ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 
-import { FieldFrame } from './FieldFrame';
-import type { FieldProps } from './fieldProps';
-import { PickerButton } from './PickerButton';
 import { useDevice } from '../../context/DeviceContext';
 import { toLocalDate, toPlainTime } from '../../utils/plainDates';
+
+import { FieldFrame } from './FieldFrame';
+import { PickerButton } from './PickerButton';
+import type { FieldProps } from './fieldProps';
 
 /** A date without a daylight saving change, so that the picker can represent every time. */
 const REFERENCE_DATE = '2025-01-15';

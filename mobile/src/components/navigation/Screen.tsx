@@ -7,11 +7,12 @@ import {
   KeyboardStickyView,
 } from 'react-native-keyboard-controller';
 
-import { useBottomInset } from './useBottomInset';
-import { useRefreshControl } from './useRefreshControl';
 import { spacing } from '../../constants/theme';
 import { createStyles } from '../../context/ThemeContext';
 import { FLOATING_BUTTON_SIZE } from '../ui/FloatingButton';
+
+import { useBottomInset } from './useBottomInset';
+import { useRefreshControl } from './useRefreshControl';
 
 /** The space kept between the focused input and the keyboard, enough for its error message. */
 const FOCUSED_INPUT_MARGIN = 48;

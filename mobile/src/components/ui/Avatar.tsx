@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Text } from './Text';
 import { createStyles } from '../../context/ThemeContext';
+
+import { Text } from './Text';
 
 type AvatarProps = { name: string; size?: number; onHeader?: boolean };
 

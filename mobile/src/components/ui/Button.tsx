@@ -2,12 +2,13 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 
-import { Icon } from './Icon';
-import { PressableScale, type PressableScaleProps } from './PressableScale';
-import { Text } from './Text';
 import type { Colors } from '../../constants/colors';
 import { MIN_TARGET_SIZE } from '../../constants/theme';
 import { createStyles, useTheme } from '../../context/ThemeContext';
+
+import { Icon } from './Icon';
+import { PressableScale, type PressableScaleProps } from './PressableScale';
+import { Text } from './Text';
 
 export type ButtonVariant =
   'primary' | 'secondary' | 'danger' | 'text' | 'dangerText' | 'onPrimary' | 'onPrimaryText';

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
 
-import { PressableScale } from './PressableScale';
 import { createStyles } from '../../context/ThemeContext';
+
+import { PressableScale } from './PressableScale';
 
 type CardProps = ViewProps & {
   /** Makes the whole card one button, so its children must not be pressable. */

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Text } from './Text';
 import type { Tone } from '../../constants/colors';
 import { MAX_COMPACT_FONT_SCALE } from '../../constants/typography';
 import { createStyles, useTheme } from '../../context/ThemeContext';
+
+import { Text } from './Text';
 
 const MAX_COUNT = 99;
 

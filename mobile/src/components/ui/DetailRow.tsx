@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Text, type TextTone } from './Text';
 import { spacing } from '../../constants/theme';
+
+import { Text, type TextTone } from './Text';
 
 type DetailRowProps = { label: string; value: string; valueTone?: TextTone };
 

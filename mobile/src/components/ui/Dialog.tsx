@@ -3,13 +3,14 @@ import type { ReactElement } from 'react';
 import { Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import type { Tone } from '../../constants/colors';
+import { createStyles } from '../../context/ThemeContext';
+
 import { Button, type ButtonVariant } from './Button';
 import { FadeInView } from './FadeInView';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
 import { toneIcons } from './toneIcons';
-import type { Tone } from '../../constants/colors';
-import { createStyles } from '../../context/ThemeContext';
 
 export type DialogContent = { title: string; message?: string; tone?: Tone; icon?: LucideIcon };
 

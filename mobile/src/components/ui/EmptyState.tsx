@@ -2,11 +2,12 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { Tone } from '../../constants/colors';
+import { spacing } from '../../constants/theme';
+
 import { Button } from './Button';
 import { Illustration } from './Illustration';
 import { Text } from './Text';
-import type { Tone } from '../../constants/colors';
-import { spacing } from '../../constants/theme';
 
 type EmptyStateAction = {
   label: string;

@@ -2,9 +2,10 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { spacing } from '../../constants/theme';
+
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { spacing } from '../../constants/theme';
 
 type FactRowProps = {
   facts: readonly { icon: LucideIcon; label: string }[];

@@ -2,9 +2,10 @@ import type { LucideIcon } from 'lucide-react-native';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 
+import { createStyles } from '../../context/ThemeContext';
+
 import { Icon } from './Icon';
 import { PressableScale } from './PressableScale';
-import { createStyles } from '../../context/ThemeContext';
 
 export const FLOATING_BUTTON_SIZE = 56;
 

@@ -2,9 +2,10 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { getTextColor, type TextTone } from './Text';
 import { iconSizes } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
+
+import { getTextColor, type TextTone } from './Text';
 
 type IconProps = {
   icon: LucideIcon;

@@ -2,12 +2,13 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
-import { Counter } from './Counter';
-import { Icon } from './Icon';
-import { PressableScale, type PressableScaleProps } from './PressableScale';
 import type { Colors } from '../../constants/colors';
 import { MIN_TARGET_SIZE } from '../../constants/theme';
 import { createStyles, useTheme } from '../../context/ThemeContext';
+
+import { Counter } from './Counter';
+import { Icon } from './Icon';
+import { PressableScale, type PressableScaleProps } from './PressableScale';
 
 type IconButtonVariant = 'plain' | 'neutral' | 'tinted' | 'filled' | 'onPrimary';
 

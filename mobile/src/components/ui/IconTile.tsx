@@ -2,9 +2,10 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from './Icon';
 import type { Tone } from '../../constants/colors';
 import { useTheme } from '../../context/ThemeContext';
+
+import { Icon } from './Icon';
 
 type IconTileProps = {
   icon: LucideIcon;

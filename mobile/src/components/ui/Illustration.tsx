@@ -3,9 +3,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
-import { IconTile } from './IconTile';
 import type { Tone } from '../../constants/colors';
 import { useTheme } from '../../context/ThemeContext';
+
+import { IconTile } from './IconTile';
 
 type IllustrationProps = { icon: LucideIcon; tone?: Tone; size?: number };
 

@@ -3,11 +3,12 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
+import type { Tone } from '../../constants/colors';
+import { createStyles } from '../../context/ThemeContext';
+
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
 import { Text, type TextTone } from './Text';
-import type { Tone } from '../../constants/colors';
-import { createStyles } from '../../context/ThemeContext';
 
 export type ListRowProps = {
   title: string;

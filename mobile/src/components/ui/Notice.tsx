@@ -2,14 +2,15 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
+import type { Tone } from '../../constants/colors';
+import { MIN_TARGET_SIZE } from '../../constants/theme';
+import { createStyles, useTheme } from '../../context/ThemeContext';
+
 import { Icon } from './Icon';
 import { PressableScale } from './PressableScale';
 import { Text } from './Text';
 import { toneIcons } from './toneIcons';
 import { useAnnouncement } from './useAnnouncement';
-import type { Tone } from '../../constants/colors';
-import { MIN_TARGET_SIZE } from '../../constants/theme';
-import { createStyles, useTheme } from '../../context/ThemeContext';
 
 type NoticeProps = {
   message: string;

@@ -2,13 +2,14 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { createStyles } from '../../context/ThemeContext';
+
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
-import type { Option, OptionValue } from './option';
 import { PressableScale } from './PressableScale';
 import { Sheet, type SheetProps } from './Sheet';
 import { Text } from './Text';
-import { createStyles } from '../../context/ThemeContext';
+import type { Option, OptionValue } from './option';
 
 type OptionSheetProps<Value extends OptionValue> = Omit<SheetProps, 'children'> & {
   options: readonly Option<Value>[];

@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
-import { Text } from './Text';
 import { createStyles, useTheme } from '../../context/ThemeContext';
+
+import { Text } from './Text';
 
 const MARKER_SIZE = 12;
 const MARKER_OFFSET = 5;

@@ -2,10 +2,11 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { Icon } from './Icon';
-import { Text } from './Text';
 import type { Tone } from '../../constants/colors';
 import { createStyles, useTheme } from '../../context/ThemeContext';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
 
 type PillProps = { label: string; tone?: Tone; icon?: LucideIcon; style?: StyleProp<ViewStyle> };
 

@@ -4,11 +4,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
-import { Icon } from './Icon';
-import { IconButton } from './IconButton';
 import { MIN_TARGET_SIZE } from '../../constants/theme';
 import { fontFamilies, MAX_FONT_SCALE } from '../../constants/typography';
 import { createStyles, useTheme } from '../../context/ThemeContext';
+
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
 
 type SearchFieldProps = Omit<TextInputProps, 'style'> & {
   value: string;

@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { Text } from './Text';
 import { spacing } from '../../constants/theme';
+
+import { Text } from './Text';
 
 type SectionTitleProps = { title: string; right?: ReactNode; style?: StyleProp<ViewStyle> };
 

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { Option, OptionValue } from './option';
-import { PressableScale } from './PressableScale';
-import { Text } from './Text';
 import { MIN_TARGET_SIZE } from '../../constants/theme';
 import { MAX_COMPACT_FONT_SCALE } from '../../constants/typography';
 import { createStyles } from '../../context/ThemeContext';
+
+import { PressableScale } from './PressableScale';
+import { Text } from './Text';
+import type { Option, OptionValue } from './option';
 
 type SegmentedControlProps<Value extends OptionValue> = {
   options: readonly Option<Value>[];

@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { spacing } from '../../constants/theme';
+import { createStyles } from '../../context/ThemeContext';
+
 import { FadeInView } from './FadeInView';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
-import { spacing } from '../../constants/theme';
-import { createStyles } from '../../context/ThemeContext';
 
 export type SheetProps = PropsWithChildren<{
   visible: boolean;

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { spacing } from '../../constants/theme';
+
 import { Card } from './Card';
 import { Divider } from './Divider';
 import { Skeleton } from './Skeleton';
-import { spacing } from '../../constants/theme';
 
 export function SkeletonCard(): ReactElement {
   return (

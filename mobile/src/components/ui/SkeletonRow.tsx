@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Skeleton } from './Skeleton';
 import { radius, spacing } from '../../constants/theme';
+
+import { Skeleton } from './Skeleton';
 
 export function SkeletonRow(): ReactElement {
   return (

@@ -3,8 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from './Icon';
 import { formatRating } from '../../utils/numbers';
+
+import { Icon } from './Icon';
 
 export const STAR_VALUES = [1, 2, 3, 4, 5];
 

@@ -3,10 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { spacing } from '../../constants/theme';
+
 import { Icon } from './Icon';
 import { PressableScale } from './PressableScale';
 import { STAR_VALUES } from './Stars';
-import { spacing } from '../../constants/theme';
 
 type StarsInputProps = {
   /** The accessible name of the group. */

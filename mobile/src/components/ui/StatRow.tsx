@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from './Text';
 import { spacing } from '../../constants/theme';
+
+import { Text } from './Text';
 
 type StatRowProps = { stats: readonly { label: string; value: string }[] };
 

@@ -4,9 +4,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { createStyles, useTheme } from '../../context/ThemeContext';
+
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { createStyles, useTheme } from '../../context/ThemeContext';
 
 const CIRCLE_SIZE = 36;
 const STATUS_TONES = { done: 'success', current: 'primary', pending: 'neutral' } as const;

@@ -1,14 +1,15 @@
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import type { Tone } from '../../constants/colors';
+import { spacing } from '../../constants/theme';
+import { createStyles } from '../../context/ThemeContext';
+
 import { FadeInView } from './FadeInView';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
 import { toneIcons } from './toneIcons';
 import { useAnnouncement } from './useAnnouncement';
-import type { Tone } from '../../constants/colors';
-import { spacing } from '../../constants/theme';
-import { createStyles } from '../../context/ThemeContext';
 
 export type ToastProps = { message: string; tone: Tone };
 
