@@ -1,12 +1,6 @@
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import PlatformMap, {
-  Circle,
-  Marker,
-  Polyline,
-  type LatLng,
-  type Region,
-} from 'react-native-maps';
+import PlatformMap, { Circle, Marker, Polyline, type LatLng, type Region } from 'react-native-maps';
 
 import {
   APPROXIMATE_AREA_RADIUS_KM,

@@ -25,10 +25,12 @@ export function buildLand(towns: MapTown[]): Land | null {
     return null;
   }
   const origin = toMercator(largestTown);
-  const sites = towns.map(toMercator).map(({ x, y }): [number, number] => [
-    (x - origin.x) * LAND_UNITS_PER_DEGREE,
-    (y - origin.y) * LAND_UNITS_PER_DEGREE,
-  ]);
+  const sites = towns
+    .map(toMercator)
+    .map(({ x, y }): [number, number] => [
+      (x - origin.x) * LAND_UNITS_PER_DEGREE,
+      (y - origin.y) * LAND_UNITS_PER_DEGREE,
+    ]);
   const extent = Math.max(...sites.flat().map(Math.abs)) + CLIP_MARGIN;
   const voronoi = Delaunay.from(sites).voronoi([-extent, -extent, extent, extent]);
 

@@ -1,0 +1,43 @@
+import { fitCamera } from './camera';
+import { areColliding, placeLabels, placeMarkers } from './layout';
+import type { MapMarker } from './types';
+
+const VIEWPORT = { left: 0, top: 0, width: 400, height: 300 };
+const NO_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
+const camera = fitCamera(
+  { south: 47.1, west: -1.7, north: 47.3, east: -1.4 },
+  VIEWPORT,
+  NO_PADDING,
+);
+const position = { lat: 47.2, lon: -1.55 };
+
+function buildTown(name: string) {
+  return { name, ...position, population: 10_000 };
+}
+
+function buildTip(id: string, isSelected = false): MapMarker {
+  return { id, kind: 'tip', label: '€6.00', position, isSelected };
+}
+
+test('placeLabels separates labels when towns share a centre', () => {
+  const towns = ['Nantes', 'Rezé', 'Orvault', 'Vertou', 'Couëron'].map(buildTown);
+
+  const labels = placeLabels(towns, camera, VIEWPORT, []);
+
+  const collisions = labels.filter((label) =>
+    labels.some((other) => other !== label && areColliding(label.box, other.box, 0)),
+  );
+  expect(labels.length).toBeGreaterThan(1);
+  expect(collisions).toEqual([]);
+});
+
+test('placeLabels omits a label when obstacles leave no room', () => {
+  expect(placeLabels([buildTown('Nantes')], camera, VIEWPORT, [VIEWPORT])).toEqual([]);
+});
+
+test('placeMarkers collapses the unselected tip when two tips collide', () => {
+  const placed = placeMarkers([buildTip('first'), buildTip('selected', true)], camera);
+
+  const collapsedIds = placed.filter((item) => item.isCollapsed).map((item) => item.marker.id);
+  expect(collapsedIds).toEqual(['first']);
+});
