@@ -1,0 +1,3 @@
+import { Platform } from 'react-native';
+
+export const PHONE_PLATFORM = Platform.OS === 'ios' ? 'ios' : 'android';

@@ -1,0 +1,43 @@
+import { QueryClient } from '@tanstack/react-query';
+
+import type { ApiError } from './apiError';
+
+/** The first element of a query key. A live event invalidates the queries of its topic. */
+export type QueryTopic =
+  | 'account'
+  | 'chat'
+  | 'deliveries'
+  | 'faq'
+  | 'geography'
+  | 'inbox'
+  | 'notifications'
+  | 'orders'
+  | 'rewards'
+  | 'routes'
+  | 'wallet';
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    defaultError: ApiError;
+    queryMeta: { persist?: boolean };
+  }
+}
+
+export const CACHE_MAX_AGE_MS = 7 * 24 * 60 * 60 * 1000;
+const STALE_TIME_MS = 2_000;
+
+export function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      // With the default network mode, React Query queues requests while offline.
+      queries: {
+        networkMode: 'always',
+        retry: false,
+        staleTime: STALE_TIME_MS,
+        gcTime: CACHE_MAX_AGE_MS,
+        refetchOnReconnect: true,
+      },
+      mutations: { networkMode: 'always', retry: false },
+    },
+  });
+}
