@@ -1,19 +1,41 @@
-import type { ReactElement } from 'react';
-import { Text } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactElement, useEffect } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import './locales/i18n';
+import type { Device } from './adapters/types';
+import { ErrorBoundary } from './components/data/ErrorBoundary';
+import { fontSources } from './constants/fonts';
+import { DeviceContext } from './context/DeviceContext';
+import { InterfaceProviders } from './context/InterfaceProviders';
+import { SessionProvider } from './context/SessionContext';
+import { useRestoredSession } from './hooks/useRestoredSession';
+import { RootNavigator } from './navigation/RootNavigator';
+import { monitorConnectivity } from './services/connectivity';
 
-export function App(): ReactElement {
+void SplashScreen.preventAutoHideAsync();
+
+/** The navigator hides the splash screen once its first screen is mounted. */
+export function App({ device }: { device: Device }): ReactElement | null {
+  const [areFontsLoaded, fontError] = useFonts(fontSources);
+  const restoredSession = useRestoredSession(device.secureStorage);
+  useEffect(() => monitorConnectivity(), []);
+
+  if (restoredSession === undefined || !(areFontsLoaded || fontError)) return null;
+
   return (
-    <GestureHandlerRootView>
+    <DeviceContext value={device}>
       <SafeAreaProvider>
-        <KeyboardProvider>
-          <Text>Cabas</Text>
-        </KeyboardProvider>
+        <StatusBar style="light" />
+        <InterfaceProviders>
+          <SessionProvider initialSession={restoredSession}>
+            <ErrorBoundary>
+              <RootNavigator />
+            </ErrorBoundary>
+          </SessionProvider>
+        </InterfaceProviders>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </DeviceContext>
   );
 }

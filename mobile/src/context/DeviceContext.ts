@@ -6,6 +6,6 @@ export const DeviceContext = createContext<Device | null>(null);
 
 export function useDevice(): Device {
   const device = use(DeviceContext);
-  if (!device) throw new Error('useDevice() was called outside DeviceContext.');
+  if (!device) throw new Error('useDevice must be called inside DeviceContext.');
   return device;
 }

@@ -3,6 +3,7 @@ import type { SecureStorage } from '../adapters/types';
 import type { Schema } from './api';
 
 const SESSION_KEY = 'session';
+export const SECURE_STORAGE_RETRY_MS = 1_000;
 
 export type User = Schema<'User'>;
 
@@ -18,4 +19,22 @@ export function writeSession(storage: SecureStorage, session: StoredSession | nu
   return session
     ? storage.setItem(SESSION_KEY, JSON.stringify(session))
     : storage.removeItem(SESSION_KEY);
+}
+
+/** Repeats `operation` until it resolves, for a locked phone. Returns the function that cancels. */
+export function retryUntilUnlocked(operation: () => Promise<unknown>): () => void {
+  let isCancelled = false;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  function runOperation(): void {
+    operation().catch(() => {
+      if (!isCancelled) timer = setTimeout(runOperation, SECURE_STORAGE_RETRY_MS);
+    });
+  }
+
+  runOperation();
+  return () => {
+    isCancelled = true;
+    clearTimeout(timer);
+  };
 }

@@ -1,0 +1,21 @@
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { type ApiError, getErrorMessage } from '../../services/apiError';
+import { ErrorState } from '../ui/ErrorState';
+
+type QueryErrorProps = { error: ApiError; onRetry: () => void };
+
+export function QueryError({ error, onRetry }: QueryErrorProps): ReactElement {
+  const { t } = useTranslation();
+  if (!error.isUnreachable) return <ErrorState message={getErrorMessage(error)} onRetry={onRetry} />;
+  return (
+    <ErrorState
+      icon={WifiOff}
+      title={t('shell.offline.title')}
+      message={t('shell.offline.message')}
+      onRetry={onRetry}
+    />
+  );
+}

@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+
+import { deliveryScreens } from '../screens/deliveries/screens';
+import { rewardScreens } from '../screens/rewards/screens';
+import { routeScreens } from '../screens/routes/screens';
+import { walletScreens } from '../screens/wallet/screens';
+
+import { DelivererTabs } from './DelivererTabs';
+import { signedInScreens } from './signedInScreens';
+import { ScreenStack } from './ScreenStack';
+
+const screens = { DelivererTabs, ...deliveryScreens, ...rewardScreens, ...routeScreens, ...walletScreens, ...signedInScreens };
+
+export function DelivererNavigator(): ReactElement {
+  return <ScreenStack screens={screens} />;
+}
