@@ -1,0 +1,4 @@
+export * from './fakeDevice';
+export * from './mockApi';
+export * from './render';
+export * from './users';
