@@ -16,6 +16,11 @@ class NotificationCategory(models.TextChoices):
     SECURITY = "security"
 
 
+OPTIONAL_CATEGORIES = [
+    category for category in NotificationCategory if category != NotificationCategory.SECURITY
+]
+
+
 class NotificationKind(models.TextChoices):
     ROUTE_ALERT = "route_alert"
     ORDER_READY = "order_ready"
