@@ -23,6 +23,162 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /notifications:
+    get:
+      operationId: notificationsList
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - notifications
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedNotificationList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /notifications/{id}/read:
+    post:
+      operationId: notificationsReadCreate
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - notifications
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Notification'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /notifications/device:
+    put:
+      operationId: notificationsDeviceUpdate
+      tags:
+      - notifications
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PushDeviceRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /notifications/read-all:
+    post:
+      operationId: notificationsReadAllCreate
+      tags:
+      - notifications
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /notifications/settings:
+    get:
+      operationId: notificationsSettingsRetrieve
+      tags:
+      - notifications
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PushSettings'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: notificationsSettingsPartialUpdate
+      tags:
+      - notifications
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedPushSettingsRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PushSettings'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /notifications/summary:
+    get:
+      operationId: notificationsSummaryRetrieve
+      tags:
+      - notifications
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UnreadSummary'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /routes:
     get:
       operationId: routesList
@@ -326,6 +482,75 @@ components:
       - lon
       - name
       - population
+    Notification:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        kind:
+          enum:
+          - route_alert
+          - order_ready
+          - pickup_reminder
+          - pickup_confirmed
+          - booking_cancelled
+          - booking_expired
+          - booking_released
+          - delivery_failed
+          - handover_unlocked
+          - tip_received
+          - referral_bonus
+          - wallet_adjusted
+          - withdrawal_paid
+          - withdrawal_failed
+          - bank_account_changed
+          - account_suspended
+          - account_reinstated
+          - badge_earned
+          - support_reply
+          - support_request
+          - order_booked
+          - order_released
+          - order_collected
+          - order_delivered
+          - order_failed
+          - order_expired
+          - order_cancelled
+          - order_unbooked
+          type: string
+        title:
+          type: string
+          readOnly: true
+        body:
+          type: string
+          readOnly: true
+        subjectId:
+          type: string
+          format: uuid
+          nullable: true
+        routeId:
+          type: string
+          nullable: true
+          readOnly: true
+        readAt:
+          type: string
+          format: date-time
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - body
+      - createdAt
+      - id
+      - kind
+      - readAt
+      - routeId
+      - subjectId
+      - title
     PaginatedMapTownList:
       type: object
       required:
@@ -336,6 +561,20 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/MapTown'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedNotificationList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Notification'
         next:
           type: string
           format: uri
@@ -368,6 +607,19 @@ components:
           type: string
           format: uri
           nullable: true
+    PatchedPushSettingsRequest:
+      type: object
+      properties:
+        deliveries:
+          type: boolean
+        routes:
+          type: boolean
+        wallet:
+          type: boolean
+        rewards:
+          type: boolean
+        support:
+          type: boolean
     PatchedRouteInputRequest:
       type: object
       properties:
@@ -393,6 +645,40 @@ components:
           description: HH:mm in Europe/Paris.
         alertsEnabled:
           type: boolean
+    PushDeviceRequest:
+      type: object
+      properties:
+        token:
+          type: string
+          minLength: 1
+          maxLength: 512
+        platform:
+          enum:
+          - ios
+          - android
+          type: string
+      required:
+      - platform
+      - token
+    PushSettings:
+      type: object
+      properties:
+        deliveries:
+          type: boolean
+        routes:
+          type: boolean
+        wallet:
+          type: boolean
+        rewards:
+          type: boolean
+        support:
+          type: boolean
+      required:
+      - deliveries
+      - rewards
+      - routes
+      - support
+      - wallet
     Route:
       type: object
       properties:
@@ -537,6 +823,16 @@ components:
       - name
       - needsPin
       - postalCode
+    UnreadSummary:
+      type: object
+      properties:
+        notificationCount:
+          type: integer
+        chatMessageCount:
+          type: integer
+      required:
+      - chatMessageCount
+      - notificationCount
     User:
       type: object
       properties:

@@ -6,6 +6,7 @@ import type { ComponentType, ReactElement } from 'react';
 
 import { DeviceContext } from '../src/context/DeviceContext';
 import { InterfaceProviders } from '../src/context/InterfaceProviders';
+import { LiveContext } from '../src/context/LiveContext';
 import { type Session, SessionProvider, useSession } from '../src/context/SessionContext';
 import { createQueryClient } from '../src/services/queryClient';
 import type { User } from '../src/services/sessionStorage';
@@ -21,6 +22,7 @@ type RenderOptions = {
   user?: Partial<User> | null;
   params?: object;
   device?: FakeDevice;
+  isLiveConnected?: boolean;
 };
 
 type OpenedRoute = { name: string; params?: object };
@@ -53,7 +55,7 @@ function createTestQueryClient(): QueryClient {
 /** Renders `Screen` on a stack, inside the app's providers. Other screens are not mounted. */
 export function renderScreen<Props>(
   Screen: ComponentType<Props>,
-  { user = {}, params, device = createFakeDevice() }: RenderOptions = {},
+  { user = {}, params, device = createFakeDevice(), isLiveConnected = true }: RenderOptions = {},
 ): RenderedScreen {
   const queryClient = createTestQueryClient();
   const navigationRef = createNavigationContainerRef();
@@ -83,7 +85,7 @@ export function renderScreen<Props>(
       <InterfaceProviders>
         <SessionProvider initialSession={user && { token: TEST_TOKEN, user: buildUser(user) }}>
           <QueryClientProvider client={queryClient}>
-            <TestNavigator />
+            <LiveContext value={isLiveConnected}><TestNavigator /></LiveContext>
           </QueryClientProvider>
         </SessionProvider>
       </InterfaceProviders>

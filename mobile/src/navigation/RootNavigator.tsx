@@ -4,6 +4,7 @@ import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AccountQueryProvider } from '../context/AccountQueryProvider';
+import { LiveProvider } from '../context/LiveContext';
 import { useSession } from '../context/SessionContext';
 import { useToast } from '../context/ToastContext';
 import type { User } from '../services/sessionStorage';
@@ -54,7 +55,7 @@ export function RootNavigator(): ReactElement {
         onStateChange={recordState}
         onReady={SplashScreen.hide}
       >
-        <Navigator />
+        <LiveProvider><Navigator /></LiveProvider>
         {user && user.status !== 'pending_phone' && <SessionEffects />}
       </NavigationContainer>
     </AccountQueryProvider>

@@ -2,19 +2,11 @@ import { QueryClient } from '@tanstack/react-query';
 
 import type { ApiError } from './apiError';
 
-/** The first element of a query key. A live event invalidates the queries of its topic. */
-export type QueryTopic =
-  | 'account'
-  | 'chat'
-  | 'deliveries'
-  | 'faq'
-  | 'geography'
-  | 'inbox'
-  | 'notifications'
-  | 'orders'
-  | 'rewards'
-  | 'routes'
-  | 'wallet';
+/** The topics that the server's live events name. */
+export const LIVE_TOPICS = ['account','chat','deliveries','inbox','notifications','orders','rewards','routes','wallet'] as const;
+
+/** The first element of a query key. */
+export type QueryTopic = (typeof LIVE_TOPICS)[number] | 'faq' | 'geography';
 
 declare module '@tanstack/react-query' {
   interface Register {

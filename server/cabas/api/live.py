@@ -89,7 +89,7 @@ class LiveConsumer(AsyncJsonWebsocketConsumer):
         await self.send_if_authorized({"type": "changed", "topics": event["topics"]})
 
     async def send_if_authorized(self, message: dict[str, Any]) -> None:
-        """Send `message`, or close if the token no longer gives the groups that it gave at first."""
+        """Send `message`, or close if the token's groups have changed since authentication."""
         if await list_groups(self.token) == self.groups:
             await self.send_json(message)
         else:

@@ -11,6 +11,7 @@ from cabas.accounts.models import AuthToken
 from cabas.api.views import AuthenticatedView
 from cabas.notifications import rendering, selectors, services
 from cabas.notifications.models import Notification, PushPlatform
+from cabas.support.selectors import count_unread_messages
 
 
 class NotificationSerializer(serializers.ModelSerializer[Notification]):
@@ -60,8 +61,8 @@ class NotificationListView(AuthenticatedView):
 
 class NotificationReadView(AuthenticatedView):
     @extend_schema(request=None, responses=NotificationSerializer)
-    def post(self, request: Request, id: UUID) -> Response:
-        notification = services.mark_notification_read(user=self.user, notification_id=id)
+    def post(self, request: Request, pk: UUID) -> Response:
+        notification = services.mark_notification_read(user=self.user, notification_id=pk)
         return Response(NotificationSerializer(notification).data)
 
 
@@ -75,10 +76,9 @@ class NotificationReadAllView(AuthenticatedView):
 class UnreadSummaryView(AuthenticatedView):
     @extend_schema(responses=UnreadSummarySerializer)
     def get(self, request: Request) -> Response:
-        unread = selectors.list_notifications(user=self.user).filter(read_at=None)
         summary = {
             "notification_count": selectors.count_unread_notifications(user=self.user),
-            "chat_message_count": unread.filter(kind="support_reply").count(),
+            "chat_message_count": count_unread_messages(user=self.user),
         }
         return Response(UnreadSummarySerializer(summary).data)
 
@@ -105,7 +105,7 @@ class PushDeviceView(AuthenticatedView):
 
 urlpatterns = [
     path("notifications", NotificationListView.as_view()),
-    path("notifications/<uuid:id>/read", NotificationReadView.as_view()),
+    path("notifications/<uuid:pk>/read", NotificationReadView.as_view()),
     path("notifications/read-all", NotificationReadAllView.as_view()),
     path("notifications/summary", UnreadSummaryView.as_view()),
     path("notifications/settings", PushSettingsView.as_view()),
