@@ -23,6 +23,90 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /deliveries:
+    get:
+      operationId: deliveriesList
+      description: Bookable deliveries along `routeId`, or around `lat` and `lon`
+        or `postalCode`.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: lat
+        schema:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+      - in: query
+        name: lon
+        schema:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+      - in: query
+        name: postalCode
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 20
+      - in: query
+        name: radius
+        schema:
+          type: number
+          format: double
+          maximum: 50
+          minimum: 0.1
+          default: 10.0
+        description: In km.
+      - in: query
+        name: routeId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: sort
+        schema:
+          enum:
+          - closest
+          - soonest
+          - gain
+          type: string
+          default: closest
+          minLength: 1
+      - in: query
+        name: windowFrom
+        schema:
+          type: string
+          format: date-time
+        description: Keep windows that end after this time.
+      - in: query
+        name: windowTo
+        schema:
+          type: string
+          format: date-time
+        description: Keep windows that start before this time.
+      tags:
+      - deliveries
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedDeliveryOfferList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /notifications:
     get:
       operationId: notificationsList
@@ -350,6 +434,67 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /store/coverage:
+    get:
+      operationId: storeCoverageList
+      description: How many drivers have a regular route that matches each window.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: lat
+        schema:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+      - in: query
+        name: lon
+        schema:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+      - in: query
+        name: postalCode
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 20
+        description: 'The drop-off. Default: the store itself.'
+      - in: query
+        name: town
+        schema:
+          type: string
+          maxLength: 100
+      - in: query
+        name: windows
+        schema:
+          type: string
+          minLength: 1
+        description: 'Up to 16 comma-separated ISO 8601 intervals: start/end.'
+        required: true
+      tags:
+      - store
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedCoverageList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /towns:
     get:
       operationId: townsList
@@ -447,6 +592,79 @@ paths:
                 $ref: '#/components/schemas/Error'
 components:
   schemas:
+    Coverage:
+      type: object
+      properties:
+        windowStart:
+          type: string
+          format: date-time
+        windowEnd:
+          type: string
+          format: date-time
+        driverCount:
+          type: integer
+          nullable: true
+          description: Null means fewer than 3.
+      required:
+      - driverCount
+      - windowEnd
+      - windowStart
+    DeliveryOffer:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        status:
+          enum:
+          - open
+          - booked
+          - ready
+          - collected
+          - delivered
+          - failed
+          - cancelled
+          - expired
+          type: string
+        store:
+          $ref: '#/components/schemas/StoreSummary'
+        postalCode:
+          type: string
+        town:
+          type: string
+        windowStart:
+          type: string
+          format: date-time
+        windowEnd:
+          type: string
+          format: date-time
+        bags:
+          type: integer
+        weightClass:
+          enum:
+          - light
+          - medium
+          - heavy
+          type: string
+        tipCents:
+          type: integer
+        requiresAgeCheck:
+          type: boolean
+        offer:
+          $ref: '#/components/schemas/Offer'
+      required:
+      - bags
+      - id
+      - offer
+      - postalCode
+      - requiresAgeCheck
+      - status
+      - store
+      - tipCents
+      - town
+      - weightClass
+      - windowEnd
+      - windowStart
     Error:
       type: object
       required:
@@ -551,6 +769,55 @@ components:
       - routeId
       - subjectId
       - title
+    Offer:
+      type: object
+      properties:
+        storeDistanceKm:
+          type: number
+          format: double
+          description: Straight line from the search position or the route's start.
+        extraKm:
+          type: number
+          format: double
+          description: The detour from the route or, without a route, the whole trip.
+        extraMinutes:
+          type: integer
+        netGainCents:
+          type: integer
+          description: The tip minus the fuel for extraKm.
+      required:
+      - extraKm
+      - extraMinutes
+      - netGainCents
+      - storeDistanceKm
+    PaginatedCoverageList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Coverage'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedDeliveryOfferList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/DeliveryOffer'
+        next:
+          type: string
+          format: uri
+          nullable: true
     PaginatedMapTownList:
       type: object
       required:
@@ -801,6 +1068,35 @@ components:
       - end
       - name
       - start
+    StoreSummary:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        category:
+          enum:
+          - supermarket
+          - specialist
+          - independent
+          type: string
+        lat:
+          type: number
+          format: double
+        lon:
+          type: number
+          format: double
+        timeZone:
+          type: string
+      required:
+      - category
+      - id
+      - lat
+      - lon
+      - name
+      - timeZone
     TownSuggestion:
       type: object
       properties:

@@ -1,3 +1,113 @@
-from django.urls import URLPattern
+from datetime import datetime
+from typing import Any
+from uuid import UUID
 
-urlpatterns: list[URLPattern] = []
+from django.core import signing
+from django.urls import path
+from drf_spectacular.utils import extend_schema
+from rest_framework import serializers
+from rest_framework.request import Request
+from rest_framework.response import Response
+from rest_framework.utils.urls import replace_query_param
+
+from cabas.api.deliverer.delivery_summary import DeliverySummarySerializer, OfferSerializer
+from cabas.api.views import DelivererView
+from cabas.core.fields import FiniteFloatField, LatitudeField, LongitudeField
+from cabas.geography.distance import Point
+from cabas.geography.locations import locate_postal_code
+from cabas.matching.errors import SearchOriginRequiredError
+from cabas.matching.search import (
+    Cursor,
+    SearchOptions,
+    SortOrder,
+    search_along_route,
+    search_nearby,
+)
+
+DEFAULT_RADIUS_KM = 10
+MAX_RADIUS_KM = 50
+
+
+class CursorField(serializers.CharField):
+    """A `Cursor`, signed so that only well-formed values reach the query."""
+
+    signer = signing.Signer(salt="search-cursor")
+
+    @classmethod
+    def encode_cursor(cls, cursor: Cursor) -> str:
+        return cls.signer.sign_object(
+            [cursor.sort_key, cursor.window_start.isoformat(), str(cursor.id)]
+        )
+
+    def run_validation(self, *args: Any, **kwargs: Any) -> Cursor:
+        try:
+            sort_key, window_start, delivery_id = self.signer.unsign_object(
+                super().run_validation(*args, **kwargs)
+            )
+        except signing.BadSignature:
+            self.fail("invalid")
+        return Cursor(sort_key, datetime.fromisoformat(window_start), UUID(delivery_id))
+
+
+class SearchQuerySerializer(serializers.Serializer[Any]):
+    lat = LatitudeField(required=False)
+    lon = LongitudeField(required=False)
+    postal_code = serializers.CharField(required=False, max_length=20)
+    route_id = serializers.UUIDField(required=False)
+    radius = FiniteFloatField(
+        default=DEFAULT_RADIUS_KM, min_value=0.1, max_value=MAX_RADIUS_KM, help_text="In km."
+    )
+    sort = serializers.ChoiceField(SortOrder.choices, default=SortOrder.CLOSEST)
+    window_from = serializers.DateTimeField(
+        required=False, help_text="Keep windows that end after this time."
+    )
+    window_to = serializers.DateTimeField(
+        required=False, help_text="Keep windows that start before this time."
+    )
+    cursor = CursorField(required=False)
+
+
+class DeliveryOfferSerializer(DeliverySummarySerializer):
+    offer = OfferSerializer()
+
+
+class DeliverySearchView(DelivererView):
+    """Bookable deliveries along `routeId`, or around `lat` and `lon` or `postalCode`."""
+
+    @extend_schema(parameters=[SearchQuerySerializer], responses=DeliveryOfferSerializer(many=True))
+    def get(self, request: Request) -> Response:
+        query = self.validate_query(SearchQuerySerializer)
+        options = SearchOptions(
+            sort=query["sort"],
+            window_from=query.get("window_from"),
+            window_to=query.get("window_to"),
+            cursor=query.get("cursor"),
+        )
+        if "route_id" in query:
+            route = self.user.routes.get(id=query["route_id"])
+            page = search_along_route(user=self.user, route=route, options=options)
+        else:
+            page = search_nearby(
+                user=self.user, origin=get_origin(query), radius_km=query["radius"], options=options
+            )
+        for delivery, offer in page.offers:
+            delivery.offer = offer  # type: ignore[attr-defined]
+        results = DeliveryOfferSerializer([row for row, _ in page.offers], many=True).data
+        return Response({"results": results, "next": self.build_next_url(page.next_cursor)})
+
+    def build_next_url(self, cursor: Cursor | None) -> str | None:
+        if cursor is None:
+            return None
+        url = self.request.build_absolute_uri()
+        return replace_query_param(url, "cursor", CursorField.encode_cursor(cursor))
+
+
+def get_origin(query: dict[str, Any]) -> Point:
+    if "lat" in query and "lon" in query:
+        return Point(query["lat"], query["lon"])
+    if "postal_code" in query:
+        return locate_postal_code(query["postal_code"])
+    raise SearchOriginRequiredError(field="lon" if "lat" in query else "lat")
+
+
+urlpatterns = [path("deliveries", DeliverySearchView.as_view())]
