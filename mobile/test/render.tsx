@@ -85,7 +85,9 @@ export function renderScreen<Props>(
       <InterfaceProviders>
         <SessionProvider initialSession={user && { token: TEST_TOKEN, user: buildUser(user) }}>
           <QueryClientProvider client={queryClient}>
-            <LiveContext value={isLiveConnected}><TestNavigator /></LiveContext>
+            <LiveContext value={isLiveConnected}>
+              <TestNavigator />
+            </LiveContext>
           </QueryClientProvider>
         </SessionProvider>
       </InterfaceProviders>
@@ -103,7 +105,10 @@ export function renderScreen<Props>(
   };
 }
 
-export function renderWithProviders(element: ReactElement, options?: RenderOptions): RenderedScreen {
+export function renderWithProviders(
+  element: ReactElement,
+  options?: RenderOptions,
+): RenderedScreen {
   return renderScreen(() => element, options);
 }
 

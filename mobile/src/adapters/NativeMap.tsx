@@ -2,6 +2,8 @@ import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from '
 import { StyleSheet, View } from 'react-native';
 import PlatformMap, { Circle, Marker, Polyline, type LatLng, type Region } from 'react-native-maps';
 
+import { MapControls } from '../components/map/MapControls';
+import { MarkerView } from '../components/map/MarkerView';
 import {
   APPROXIMATE_AREA_RADIUS_KM,
   getFocusBounds,
@@ -9,9 +11,7 @@ import {
   listCorners,
   type Bounds,
 } from '../components/map/bounds';
-import { MapControls } from '../components/map/MapControls';
 import { getMarkerFrame, getMarkerZIndex } from '../components/map/markerFrame';
-import { MarkerView } from '../components/map/MarkerView';
 import type { MapViewProps, Position } from '../components/map/types';
 import { useMapColors } from '../components/map/useMapColors';
 import { useTheme } from '../context/ThemeContext';

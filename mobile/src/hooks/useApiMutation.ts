@@ -21,7 +21,15 @@ type ApiMutationOptions<Response, Input> = Pick<
   invalidates?: QueryTopic[];
 };
 
-export type ApiMutation<Response, Input = void> = UseMutationResult<Response, ApiError, Input>;
+type Callbacks<Response, Input> = MutateOptions<Response, ApiError, Input>;
+
+export type ApiMutation<Response, Input = void> = Omit<
+  UseMutationResult<Response, ApiError, Input>,
+  'mutate' | 'mutateAsync'
+> & {
+  mutate: (input: Input, callbacks?: Callbacks<Response, Input>) => void;
+  mutateAsync: (input: Input, callbacks?: Callbacks<Response, Input>) => Promise<Response>;
+};
 
 /**
  * `useMutation` that sends one request for a double tap, and repeats the idempotency key of an
@@ -53,7 +61,7 @@ export function useApiMutation<Response, Input = void>({
 
   const { mutateAsync: sendRequest } = mutation;
   const mutateAsync = useCallback(
-    (input: Input, callbacks?: MutateOptions<Response, ApiError, Input>) => {
+    (input: Input, callbacks?: Callbacks<Response, Input>) => {
       const inputHash = hashKey([input]);
       const request =
         pendingRequests.current.get(inputHash) ??
@@ -64,7 +72,7 @@ export function useApiMutation<Response, Input = void>({
     [sendRequest],
   );
   const mutate = useCallback(
-    (input: Input, callbacks?: MutateOptions<Response, ApiError, Input>) => {
+    (input: Input, callbacks?: Callbacks<Response, Input>) => {
       // The failure is reported through `error` and `onError`.
       mutateAsync(input, callbacks).catch(() => undefined);
     },

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { agentScreens } from '../screens/agent/screens';
 
 import { AgentTabs } from './AgentTabs';
-import { signedInScreens } from './signedInScreens';
 import { ScreenStack } from './ScreenStack';
+import { signedInScreens } from './signedInScreens';
 
 const screens = { AgentTabs, ...agentScreens, ...signedInScreens };
 

@@ -17,10 +17,22 @@ const Tab = createBottomTabNavigator<AgentTabParamList>();
 export function AgentTabs(): ReactElement {
   const { t } = useTranslation();
   return (
-<Tab.Navigator {...tabNavigatorProps}>
-<Tab.Screen name="Inbox" component={InboxScreen} options={buildTabOptions(t('shell.tabs.inbox'), Inbox)} />
-<Tab.Screen name="Lookup" component={LookupScreen} options={buildTabOptions(t('shell.tabs.lookup'), Search)} />
-<Tab.Screen name="Profile" component={ProfileScreen} options={buildTabOptions(t('shell.tabs.profile'), User)} />
-</Tab.Navigator>
-);
+    <Tab.Navigator {...tabNavigatorProps}>
+      <Tab.Screen
+        name="Inbox"
+        component={InboxScreen}
+        options={buildTabOptions(t('shell.tabs.inbox'), Inbox)}
+      />
+      <Tab.Screen
+        name="Lookup"
+        component={LookupScreen}
+        options={buildTabOptions(t('shell.tabs.lookup'), Search)}
+      />
+      <Tab.Screen
+        name="Profile"
+        component={ProfileScreen}
+        options={buildTabOptions(t('shell.tabs.profile'), User)}
+      />
+    </Tab.Navigator>
+  );
 }

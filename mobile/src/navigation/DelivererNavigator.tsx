@@ -6,10 +6,17 @@ import { routeScreens } from '../screens/routes/screens';
 import { walletScreens } from '../screens/wallet/screens';
 
 import { DelivererTabs } from './DelivererTabs';
-import { signedInScreens } from './signedInScreens';
 import { ScreenStack } from './ScreenStack';
+import { signedInScreens } from './signedInScreens';
 
-const screens = { DelivererTabs, ...deliveryScreens, ...rewardScreens, ...routeScreens, ...walletScreens, ...signedInScreens };
+const screens = {
+  DelivererTabs,
+  ...deliveryScreens,
+  ...rewardScreens,
+  ...routeScreens,
+  ...walletScreens,
+  ...signedInScreens,
+};
 
 export function DelivererNavigator(): ReactElement {
   return <ScreenStack screens={screens} />;

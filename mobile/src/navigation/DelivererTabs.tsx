@@ -21,12 +21,32 @@ const Tab = createBottomTabNavigator<DelivererTabParamList>();
 export function DelivererTabs(): ReactElement {
   const { t } = useTranslation();
   return (
-<Tab.Navigator {...tabNavigatorProps}>
-<Tab.Screen name="Home" component={HomeScreen} options={buildTabOptions(t('shell.tabs.home'), House)} />
-<Tab.Screen name="Deliveries" component={MyDeliveriesScreen} options={buildTabOptions(t('shell.tabs.deliveries'), Package)} />
-<Tab.Screen name="Routes" component={RoutesScreen} options={buildTabOptions(t('shell.tabs.routes'), Route)} />
-<Tab.Screen name="Wallet" component={WalletScreen} options={buildTabOptions(t('shell.tabs.wallet'), Wallet)} />
-<Tab.Screen name="Profile" component={ProfileScreen} options={buildTabOptions(t('shell.tabs.profile'), User)} />
-</Tab.Navigator>
-);
+    <Tab.Navigator {...tabNavigatorProps}>
+      <Tab.Screen
+        name="Home"
+        component={HomeScreen}
+        options={buildTabOptions(t('shell.tabs.home'), House)}
+      />
+      <Tab.Screen
+        name="Deliveries"
+        component={MyDeliveriesScreen}
+        options={buildTabOptions(t('shell.tabs.deliveries'), Package)}
+      />
+      <Tab.Screen
+        name="Routes"
+        component={RoutesScreen}
+        options={buildTabOptions(t('shell.tabs.routes'), Route)}
+      />
+      <Tab.Screen
+        name="Wallet"
+        component={WalletScreen}
+        options={buildTabOptions(t('shell.tabs.wallet'), Wallet)}
+      />
+      <Tab.Screen
+        name="Profile"
+        component={ProfileScreen}
+        options={buildTabOptions(t('shell.tabs.profile'), User)}
+      />
+    </Tab.Navigator>
+  );
 }

@@ -55,7 +55,9 @@ export function RootNavigator(): ReactElement {
         onStateChange={recordState}
         onReady={SplashScreen.hide}
       >
-        <LiveProvider><Navigator /></LiveProvider>
+        <LiveProvider>
+          <Navigator />
+        </LiveProvider>
         {user && user.status !== 'pending_phone' && <SessionEffects />}
       </NavigationContainer>
     </AccountQueryProvider>

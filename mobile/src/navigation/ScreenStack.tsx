@@ -1,11 +1,9 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactElement } from 'react';
 
-
 import type { RootParamList, ScreenGroup } from './types';
 
 type StackScreens = Partial<ScreenGroup<RootParamList>>;
-
 
 const Stack = createNativeStackNavigator();
 

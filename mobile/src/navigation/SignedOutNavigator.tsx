@@ -5,7 +5,7 @@ import { legalScreens } from '../screens/legal/screens';
 
 import { ScreenStack } from './ScreenStack';
 
-const screens = { ...authScreens, ...legalScreens,  };
+const screens = { ...authScreens, ...legalScreens };
 
 export function SignedOutNavigator(): ReactElement {
   return <ScreenStack screens={screens} />;

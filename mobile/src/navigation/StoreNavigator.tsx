@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 
 import { storeScreens } from '../screens/store/screens';
 
+import { ScreenStack } from './ScreenStack';
 import { StoreTabs } from './StoreTabs';
 import { signedInScreens } from './signedInScreens';
-import { ScreenStack } from './ScreenStack';
 
 const screens = { StoreTabs, ...storeScreens, ...signedInScreens };
 

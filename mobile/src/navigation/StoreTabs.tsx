@@ -19,11 +19,27 @@ const Tab = createBottomTabNavigator<StoreTabParamList>();
 export function StoreTabs(): ReactElement {
   const { t } = useTranslation();
   return (
-<Tab.Navigator {...tabNavigatorProps}>
-<Tab.Screen name="Orders" component={OrdersScreen} options={buildTabOptions(t('shell.tabs.orders'), ClipboardList)} />
-<Tab.Screen name="NewOrder" component={NewOrderScreen} options={buildTabOptions(t('shell.tabs.newOrder'), CirclePlus)} />
-<Tab.Screen name="Scan" component={ScanScreen} options={buildTabOptions(t('shell.tabs.scan'), ScanLine)} />
-<Tab.Screen name="Store" component={StoreScreen} options={buildTabOptions(t('shell.tabs.store'), Store)} />
-</Tab.Navigator>
-);
+    <Tab.Navigator {...tabNavigatorProps}>
+      <Tab.Screen
+        name="Orders"
+        component={OrdersScreen}
+        options={buildTabOptions(t('shell.tabs.orders'), ClipboardList)}
+      />
+      <Tab.Screen
+        name="NewOrder"
+        component={NewOrderScreen}
+        options={buildTabOptions(t('shell.tabs.newOrder'), CirclePlus)}
+      />
+      <Tab.Screen
+        name="Scan"
+        component={ScanScreen}
+        options={buildTabOptions(t('shell.tabs.scan'), ScanLine)}
+      />
+      <Tab.Screen
+        name="Store"
+        component={StoreScreen}
+        options={buildTabOptions(t('shell.tabs.store'), Store)}
+      />
+    </Tab.Navigator>
+  );
 }

@@ -5,7 +5,7 @@ import { legalScreens } from '../screens/legal/screens';
 
 import { ScreenStack } from './ScreenStack';
 
-const screens = { VerifyPhone: VerifyPhoneScreen, ...legalScreens,  };
+const screens = { VerifyPhone: VerifyPhoneScreen, ...legalScreens };
 
 export function VerificationNavigator(): ReactElement {
   return <ScreenStack screens={screens} />;

@@ -41,7 +41,11 @@ export function convertAxiosError({ response }: AxiosError): ApiError {
   const body = errorBodySchema.safeParse(response?.data);
   if (body.success) return new ApiError({ status, ...body.data });
   if (status === null || GATEWAY_STATUSES.includes(status)) {
-    return new ApiError({ status, code: 'unreachable', message: i18n.t('shell.errors.unreachable') });
+    return new ApiError({
+      status,
+      code: 'unreachable',
+      message: i18n.t('shell.errors.unreachable'),
+    });
   }
   return new ApiError({ status, code: 'unexpected', message: i18n.t('shell.errors.unexpected') });
 }

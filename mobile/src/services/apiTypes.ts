@@ -25,7 +25,9 @@ type GetContent<Message, MediaType extends string> = Message extends {
 
 type GetJsonBody<O> = O extends { requestBody: infer Body }
   ? { body: GetContent<Body, 'application/json'> }
-  : { body?: O extends { requestBody?: infer Body } ? GetContent<Body, 'application/json'> : never };
+  : {
+      body?: O extends { requestBody?: infer Body } ? GetContent<Body, 'application/json'> : never;
+    };
 
 /** OpenAPI's binary fields are generated as strings, so each string field also accepts a file. */
 type AllowFiles<Fields> = {

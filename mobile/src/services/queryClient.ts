@@ -3,7 +3,17 @@ import { QueryClient } from '@tanstack/react-query';
 import type { ApiError } from './apiError';
 
 /** The topics that the server's live events name. */
-export const LIVE_TOPICS = ['account','chat','deliveries','inbox','notifications','orders','rewards','routes','wallet'] as const;
+export const LIVE_TOPICS = [
+  'account',
+  'chat',
+  'deliveries',
+  'inbox',
+  'notifications',
+  'orders',
+  'rewards',
+  'routes',
+  'wallet',
+] as const;
 
 /** The first element of a query key. */
 export type QueryTopic = (typeof LIVE_TOPICS)[number] | 'faq' | 'geography';

@@ -1,4 +1,3 @@
-import { isToday } from 'date-fns/isToday';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +5,8 @@ import { View } from 'react-native';
 
 import { createStyles } from '../../context/ThemeContext';
 import { useIsOffline } from '../../hooks/useIsOffline';
-import { formatTime } from '../../utils/dates';
+import { formatDay, formatTime } from '../../utils/dates';
+import { getToday, toWallClock } from '../../utils/timeZones';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
@@ -24,8 +24,10 @@ export function OfflineBanner({ updatedAt }: OfflineBannerProps): ReactElement |
 
   function buildMessage(): string {
     if (!updatedAt) return t('shell.offline.banner');
-    if (!isToday(updatedAt)) return t('shell.offline.bannerOlder');
-    return t('shell.offline.bannerSince', { time: formatTime(new Date(updatedAt)) });
+    if (toWallClock(updatedAt).date !== getToday()) {
+      return t('shell.offline.bannerOlder', { day: formatDay(updatedAt) });
+    }
+    return t('shell.offline.bannerSince', { time: formatTime(updatedAt) });
   }
 
   return (

@@ -1,12 +1,12 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { RefreshControl, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
-import { useTheme } from '../../context/ThemeContext';
 import type { PagedQueryResult } from '../../hooks/usePagedQuery';
-import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import type { Page } from '../../services/api';
+import { useBottomInset } from '../navigation/useBottomInset';
+import { useRefreshControl } from '../navigation/useRefreshControl';
 import { SkeletonList } from '../ui/SkeletonList';
 
 import { NextPageFooter } from './NextPageFooter';
@@ -34,8 +34,8 @@ export function PagedList<Item>({
   contentContainerStyle,
   ...listProps
 }: PagedListProps<Item>): ReactElement {
-  const { colors } = useTheme();
-  const { isRefreshing, refresh } = usePullToRefresh(query.refetch);
+  const refreshControl = useRefreshControl(() => query.refetch());
+  const paddingBottom = useBottomInset() + spacing.lg;
 
   function loadNextPage(): void {
     if (query.hasNextPage && !query.isFetching && !query.isError) void query.fetchNextPage();
@@ -53,19 +53,16 @@ export function PagedList<Item>({
       ListFooterComponent={<NextPageFooter query={query} />}
       onEndReached={loadNextPage}
       onEndReachedThreshold={0.5}
-      refreshControl={
-        <RefreshControl
-          refreshing={isRefreshing}
-          onRefresh={refresh}
-          tintColor={colors.primary.text}
-          colors={[colors.primary.solid]}
-        />
-      }
+      refreshControl={refreshControl}
       // By default a row inserted at the top stays scrolled out of view.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      contentContainerStyle={StyleSheet.flatten([styles.content, contentContainerStyle])}
+      contentContainerStyle={StyleSheet.flatten([
+        styles.content,
+        { paddingBottom },
+        contentContainerStyle,
+      ])}
       {...listProps}
     />
   );

@@ -9,7 +9,8 @@ type QueryErrorProps = { error: ApiError; onRetry: () => void };
 
 export function QueryError({ error, onRetry }: QueryErrorProps): ReactElement {
   const { t } = useTranslation();
-  if (!error.isUnreachable) return <ErrorState message={getErrorMessage(error)} onRetry={onRetry} />;
+  if (!error.isUnreachable)
+    return <ErrorState message={getErrorMessage(error)} onRetry={onRetry} />;
   return (
     <ErrorState
       icon={WifiOff}

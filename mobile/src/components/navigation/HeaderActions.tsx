@@ -15,13 +15,17 @@ export function HeaderActions(): ReactElement {
   const { role } = useUser();
   const { data: summary } = useUnreadSummary();
 
+  function buildLabel(label: string, count: number | undefined): string {
+    return count ? t('shell.header.unread', { label, count }) : label;
+  }
+
   return (
     <>
       {role !== 'agent' && (
         <IconButton
           icon={MessageCircle}
           variant="onPrimary"
-          label={t('shell.header.chat')}
+          label={buildLabel(t('shell.header.chat'), summary?.chatMessageCount)}
           count={summary?.chatMessageCount}
           onPress={() => navigation.navigate('Chat')}
         />
@@ -29,7 +33,7 @@ export function HeaderActions(): ReactElement {
       <IconButton
         icon={Bell}
         variant="onPrimary"
-        label={t('shell.header.notifications')}
+        label={buildLabel(t('shell.header.notifications'), summary?.notificationCount)}
         count={summary?.notificationCount}
         onPress={() => navigation.navigate('Notifications')}
       />
