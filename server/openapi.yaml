@@ -23,6 +23,271 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+    patch:
+      operationId: accountPartialUpdate
+      tags:
+      - account
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedProfileRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /account/email:
+    post:
+      operationId: accountEmailCreate
+      tags:
+      - account
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EmailChangeRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /account/password:
+    post:
+      operationId: accountPasswordCreate
+      description: Change the password, and revoke the sessions of all other devices.
+      tags:
+      - account
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordChangeRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /account/phone:
+    post:
+      operationId: accountPhoneCreate
+      description: Send a code to the new phone. `POST /auth/verify-phone` completes
+        the change.
+      tags:
+      - account
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PhoneChangeRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/login:
+    post:
+      operationId: authLoginCreate
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LoginRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/logout:
+    post:
+      operationId: authLogoutCreate
+      description: Revoke this device's session.
+      tags:
+      - auth
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/password-reset:
+    post:
+      operationId: authPasswordResetCreate
+      description: Send a code by SMS (deliverers) or a link by mail. Succeeds for
+        any e-mail.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordResetRequest'
+        required: true
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/password-reset/confirm:
+    post:
+      operationId: authPasswordResetConfirmCreate
+      description: Set a deliverer's new password, revoke all sessions, and open a
+        new one.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordResetConfirmationRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/resend-code:
+    post:
+      operationId: authResendCodeCreate
+      description: Send a new sign-up code. Does nothing once the phone is verified.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ResendCodeRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/signup:
+    post:
+      operationId: authSignupCreate
+      description: Create a deliverer in `pending_phone`, and send a verification
+        code by SMS.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SignUpRequest'
+        required: true
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/verify-phone:
+    post:
+      operationId: authVerifyPhoneCreate
+      description: Complete a sign-up or a phone change.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VerifyPhoneRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /deliveries:
     get:
       operationId: deliveriesList
@@ -256,6 +521,26 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/UnreadSummary'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /operator:
+    get:
+      operationId: operatorRetrieve
+      description: The company that runs the service, for the terms and the privacy
+        policy.
+      tags:
+      - operator
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Operator'
           description: ''
         4XX:
           description: The request was refused.
@@ -665,6 +950,21 @@ components:
       - weightClass
       - windowEnd
       - windowStart
+    EmailChangeRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        password:
+          type: string
+          minLength: 1
+          maxLength: 128
+      required:
+      - email
+      - password
     Error:
       type: object
       required:
@@ -682,6 +982,21 @@ components:
             type: array
             items:
               type: string
+    LoginRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        password:
+          type: string
+          minLength: 1
+          maxLength: 128
+      required:
+      - email
+      - password
     MapTown:
       type: object
       properties:
@@ -790,6 +1105,20 @@ components:
       - extraMinutes
       - netGainCents
       - storeDistanceKm
+    Operator:
+      type: object
+      properties:
+        name:
+          type: string
+        address:
+          type: string
+        email:
+          type: string
+          format: email
+      required:
+      - address
+      - email
+      - name
     PaginatedCoverageList:
       type: object
       required:
@@ -874,6 +1203,69 @@ components:
           type: string
           format: uri
           nullable: true
+    PasswordChangeRequest:
+      type: object
+      properties:
+        password:
+          type: string
+          minLength: 1
+          maxLength: 128
+        newPassword:
+          type: string
+          minLength: 1
+          maxLength: 128
+      required:
+      - newPassword
+      - password
+    PasswordResetConfirmationRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        code:
+          type: string
+          minLength: 1
+          maxLength: 6
+        newPassword:
+          type: string
+          minLength: 1
+          maxLength: 128
+      required:
+      - code
+      - email
+      - newPassword
+    PasswordResetRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+      required:
+      - email
+    PatchedProfileRequest:
+      type: object
+      properties:
+        firstName:
+          type: string
+          minLength: 1
+          maxLength: 50
+        vehicleDescription:
+          type: string
+          maxLength: 60
+        fuelCostCentsPerKm:
+          type: integer
+          maximum: 100
+          minimum: 0
+        language:
+          enum:
+          - en
+          - fr
+          type: string
     PatchedPushSettingsRequest:
       type: object
       properties:
@@ -912,6 +1304,20 @@ components:
           description: HH:mm in Europe/Paris.
         alertsEnabled:
           type: boolean
+    PhoneChangeRequest:
+      type: object
+      properties:
+        phone:
+          type: string
+          minLength: 1
+          maxLength: 40
+        password:
+          type: string
+          minLength: 1
+          maxLength: 128
+      required:
+      - password
+      - phone
     PushDeviceRequest:
       type: object
       properties:
@@ -946,6 +1352,14 @@ components:
       - routes
       - support
       - wallet
+    ResendCodeRequest:
+      type: object
+      properties:
+        phone:
+          type: string
+          minLength: 1
+          description: Replaces the phone given at sign-up.
+          maxLength: 40
     Route:
       type: object
       properties:
@@ -1068,6 +1482,52 @@ components:
       - end
       - name
       - start
+    Session:
+      type: object
+      properties:
+        token:
+          type: string
+        user:
+          $ref: '#/components/schemas/User'
+      required:
+      - token
+      - user
+    SignUpRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        password:
+          type: string
+          minLength: 1
+          maxLength: 128
+        firstName:
+          type: string
+          minLength: 1
+          maxLength: 50
+        birthDate:
+          type: string
+          format: date
+        phone:
+          type: string
+          minLength: 1
+          maxLength: 40
+        hasCar:
+          type: boolean
+        referralCode:
+          type: string
+          nullable: true
+          maxLength: 40
+      required:
+      - birthDate
+      - email
+      - firstName
+      - hasCar
+      - password
+      - phone
     StoreSummary:
       type: object
       properties:
@@ -1169,6 +1629,9 @@ components:
           nullable: true
         hasCar:
           type: boolean
+        vehicleDescription:
+          type: string
+          maxLength: 60
         fuelCostCentsPerKm:
           type: integer
           maximum: 32767
@@ -1199,6 +1662,16 @@ components:
       - role
       - status
       - suspensionReason
+      - vehicleDescription
+    VerifyPhoneRequest:
+      type: object
+      properties:
+        code:
+          type: string
+          minLength: 1
+          maxLength: 6
+      required:
+      - code
   securitySchemes:
     bearerAuth:
       type: http

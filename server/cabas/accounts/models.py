@@ -13,6 +13,7 @@ from cabas.core.models import UuidModel
 REFERRAL_CODE_ALPHABET = "ABCDEFGHJKMNPQRSTUVWXYZ23456789"  # Without the look-alikes 0, O, 1, I, L.
 REFERRAL_CODE_LENGTH = 8
 DEFAULT_FUEL_COST_CENTS_PER_KM = 12
+MAX_FUEL_COST_CENTS_PER_KM = 100
 
 
 class Role(models.TextChoices):
@@ -58,6 +59,7 @@ class User(UuidModel, AbstractBaseUser):
     first_name = models.CharField(max_length=50)
     birth_date = models.DateField(null=True, blank=True)
     has_car = models.BooleanField(default=False)
+    vehicle_description = models.CharField(max_length=60, blank=True)
     fuel_cost_cents_per_km = models.PositiveSmallIntegerField(
         default=DEFAULT_FUEL_COST_CENTS_PER_KM
     )
@@ -96,12 +98,41 @@ class User(UuidModel, AbstractBaseUser):
         return self.is_staff
 
 
+class Agent(User):
+    """Lists the support agents on their own page of the admin site."""
+
+    class Meta:
+        proxy = True
+        verbose_name = "support agent"
+
+
 class AuthToken(UuidModel):
     """The session of one device. Only the token's SHA-256 digest is stored."""
 
     user = models.ForeignKey(User, on_delete=models.CASCADE, related_name="auth_tokens")
     digest = models.CharField(max_length=64, unique=True)
     last_used_at = models.DateTimeField(default=timezone.now)
+
+
+class CodePurpose(models.TextChoices):
+    VERIFY_PHONE = "verify_phone"
+    RESET_PASSWORD = "reset_password"
+
+
+class VerificationCode(UuidModel):
+    """The latest code sent by SMS to `phone`. Only the code's keyed digest is stored."""
+
+    user = models.ForeignKey(User, on_delete=models.CASCADE, related_name="verification_codes")
+    purpose = models.CharField(max_length=20, choices=CodePurpose)
+    phone = models.CharField(max_length=16)
+    code_digest = models.CharField(max_length=64)
+    attempt_count = models.PositiveSmallIntegerField(default=0)
+    expires_at = models.DateTimeField()
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(fields=["user", "purpose"], name="verification_code_unique")
+        ]
 
 
 class VerifiedPhone(models.Model):

@@ -5,6 +5,7 @@ from datetime import timedelta
 from django.utils import timezone
 
 from cabas.accounts.models import AuthToken, User
+from cabas.core.live import Topic, get_user_group, publish_change
 
 TOKEN_IDLE_LIFETIME = timedelta(days=90)
 LAST_USE_RESOLUTION = timedelta(days=1)
@@ -32,3 +33,16 @@ def authenticate_token(token: str) -> AuthToken | None:
     if auth_token.last_used_at < now - LAST_USE_RESOLUTION:
         AuthToken.objects.filter(id=auth_token.id).update(last_used_at=now)
     return auth_token
+
+
+def revoke_token(*, auth_token: AuthToken) -> None:
+    auth_token.delete()
+
+
+def revoke_user_tokens(*, user: User, kept_token: AuthToken | None = None) -> None:
+    auth_tokens = AuthToken.objects.filter(user=user)
+    if kept_token:
+        auth_tokens = auth_tokens.exclude(id=kept_token.id)
+    auth_tokens.delete()
+    # Makes the user's open apps refetch, and so discover the revocation.
+    publish_change(get_user_group(user.id), Topic.ACCOUNT)

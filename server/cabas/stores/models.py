@@ -39,6 +39,13 @@ class Store(UuidModel):
         return Point(self.lat, self.lon)
 
 
+class StaffAccount(User):
+    """Lists the stores' staff on their own page of the admin site."""
+
+    class Meta:
+        proxy = True
+
+
 class StaffMember(models.Model):
     user = models.OneToOneField(
         User, primary_key=True, on_delete=models.CASCADE, related_name="staff_member"

@@ -1,41 +1,82 @@
+from typing import cast
+
+from django.conf import settings
 from django.urls import path
 from drf_spectacular.utils import extend_schema
-from rest_framework import serializers
+from rest_framework import status
 from rest_framework.request import Request
 from rest_framework.response import Response
 
-from cabas.accounts.models import User, UserStatus
-from cabas.api.views import AuthenticatedView
+from cabas.accounts.models import AuthToken, UserStatus
+from cabas.accounts.passwords import change_password
+from cabas.accounts.phones import request_phone_change
+from cabas.accounts.services import change_email, update_profile
+from cabas.api.common.account_serializers import (
+    EmailChangeSerializer,
+    OperatorSerializer,
+    PasswordChangeSerializer,
+    PhoneChangeSerializer,
+    ProfileSerializer,
+    UserSerializer,
+)
+from cabas.api.views import AuthenticatedView, DelivererView, PublicView
 
-
-class UserSerializer(serializers.ModelSerializer[User]):
-    role = serializers.ChoiceField(AuthenticatedView.roles)
-
-    class Meta:
-        model = User
-        fields = (
-            "id",
-            "role",
-            "status",
-            "suspension_reason",
-            "email",
-            "phone",
-            "first_name",
-            "birth_date",
-            "has_car",
-            "fuel_cost_cents_per_km",
-            "language",
-            "referral_code",
-            "created_at",
-        )
+SIGNED_IN_STATUSES = (UserStatus.PENDING_PHONE, UserStatus.ACTIVE, UserStatus.SUSPENDED)
 
 
 class AccountView(AuthenticatedView):
-    statuses = (UserStatus.PENDING_PHONE, UserStatus.ACTIVE, UserStatus.SUSPENDED)
+    statuses = SIGNED_IN_STATUSES
 
     @extend_schema(responses=UserSerializer)
     def get(self, request: Request) -> Response:
         return Response(UserSerializer(self.user).data)
 
+    @extend_schema(request=ProfileSerializer, responses=UserSerializer)
+    def patch(self, request: Request) -> Response:
+        changes = self.validate_body(ProfileSerializer, partial=True)
+        return Response(UserSerializer(update_profile(user=self.user, **changes)).data)
 
-urlpatterns = [path("account", AccountView.as_view())]
+
+class PasswordView(AuthenticatedView):
+    @extend_schema(request=PasswordChangeSerializer, responses={204: None})
+    def post(self, request: Request) -> Response:
+        """Change the password, and revoke the sessions of all other devices."""
+        body = self.validate_body(PasswordChangeSerializer)
+        change_password(auth_token=cast(AuthToken, request.auth), **body)
+        return Response(status=status.HTTP_204_NO_CONTENT)
+
+
+class EmailView(AuthenticatedView):
+    @extend_schema(request=EmailChangeSerializer, responses=UserSerializer)
+    def post(self, request: Request) -> Response:
+        user = change_email(user=self.user, **self.validate_body(EmailChangeSerializer))
+        return Response(UserSerializer(user).data)
+
+
+class PhoneView(DelivererView):
+    @extend_schema(request=PhoneChangeSerializer, responses={204: None})
+    def post(self, request: Request) -> Response:
+        """Send a code to the new phone. `POST /auth/verify-phone` completes the change."""
+        request_phone_change(user=self.user, **self.validate_body(PhoneChangeSerializer))
+        return Response(status=status.HTTP_204_NO_CONTENT)
+
+
+class OperatorView(PublicView):
+    @extend_schema(responses=OperatorSerializer)
+    def get(self, request: Request) -> Response:
+        """The company that runs the service, for the terms and the privacy policy."""
+        operator = {
+            "name": settings.OPERATOR_NAME,
+            "address": settings.OPERATOR_ADDRESS,
+            "email": settings.OPERATOR_EMAIL,
+        }
+        return Response(OperatorSerializer(operator).data)
+
+
+urlpatterns = [
+    path("account", AccountView.as_view()),
+    path("account/password", PasswordView.as_view()),
+    path("account/email", EmailView.as_view()),
+    path("account/phone", PhoneView.as_view()),
+    path("operator", OperatorView.as_view()),
+]
