@@ -16,6 +16,10 @@ MIN_TIP_CENTS = 100
 MAX_TIP_CENTS = 5000
 MAX_WINDOW_DURATION = timedelta(hours=12)
 BOOKING_CUTOFF = timedelta(minutes=30)
+FREE_CANCELLATION_NOTICE = timedelta(hours=2)
+HANDOVER_CODE_LENGTH = 4
+MAX_WRONG_CODE_COUNT = 5
+MAX_CODE_RESEND_COUNT = 2
 
 
 class DeliveryStatus(models.TextChoices):
@@ -29,7 +33,8 @@ class DeliveryStatus(models.TextChoices):
     EXPIRED = "expired"
 
 
-ACTIVE_STATUSES = (DeliveryStatus.BOOKED, DeliveryStatus.READY, DeliveryStatus.COLLECTED)
+AWAITING_PICKUP_STATUSES = (DeliveryStatus.BOOKED, DeliveryStatus.READY)
+ACTIVE_STATUSES = (*AWAITING_PICKUP_STATUSES, DeliveryStatus.COLLECTED)
 UNFINISHED_STATUSES = (DeliveryStatus.OPEN, *ACTIVE_STATUSES)
 
 
@@ -65,6 +70,7 @@ class Delivery(UuidModel):
     address = models.CharField(max_length=200)
     lat = models.FloatField(null=True)
     lon = models.FloatField(null=True)
+    has_pin = models.BooleanField(default=False)  # If false, `lat` and `lon` are the town's centre.
     access_notes = models.CharField(max_length=500, blank=True)
     handover_code = EncryptedTextField()
     tracking_token = models.CharField(max_length=32, unique=True)
@@ -83,7 +89,14 @@ class Delivery(UuidModel):
     delivered_at = models.DateTimeField(null=True)
     ended_at = models.DateTimeField(null=True)
     returned_at = models.DateTimeField(null=True)
+    republished_at = models.DateTimeField(null=True)
+    store_closed_reported_at = models.DateTimeField(null=True)
+
+    # Set by the periodic tasks, so that each acts once.
     route_alerts_sent_at = models.DateTimeField(null=True)
+    unbooked_warned_at = models.DateTimeField(null=True)
+    pickup_reminded_at = models.DateTimeField(null=True)
+    overdue_reported_at = models.DateTimeField(null=True)
 
     class Meta:
         verbose_name_plural = "deliveries"
@@ -127,6 +140,36 @@ class Delivery(UuidModel):
                 include=["on_route_id"],
                 name="delivery_by_deliverer",
             ),
+            models.Index(
+                fields=["deliverer", "-ended_at"],
+                condition=Q(deliverer__isnull=False, ended_at__isnull=False),
+                name="delivery_history",
+            ),
+            models.Index(
+                fields=["deliverer"],
+                condition=Q(status=DeliveryStatus.DELIVERED, on_route_id__isnull=False),
+                name="delivery_delivered_on_route",
+            ),
+            models.Index(
+                fields=["status", "window_end"],
+                condition=Q(status__in=UNFINISHED_STATUSES),
+                name="delivery_unfinished",
+            ),
+            models.Index(
+                fields=["window_start"],
+                condition=Q(status=DeliveryStatus.OPEN, unbooked_warned_at=None),
+                name="delivery_warning_due",
+            ),
+            models.Index(
+                fields=["store"],
+                condition=Q(status=DeliveryStatus.FAILED, returned_at=None),
+                name="delivery_return_due",
+            ),
+            models.Index(
+                fields=["ended_at"],
+                condition=Q(ended_at__isnull=False, recipient_erased_at=None),
+                name="delivery_erasure_due",
+            ),
         ]
 
     def __str__(self) -> str:
@@ -139,6 +182,28 @@ class Delivery(UuidModel):
     @property
     def booking_closes_at(self) -> datetime:
         return self.window_end - BOOKING_CUTOFF
+
+    @property
+    def free_cancellation_ends_at(self) -> datetime:
+        return self.window_start - FREE_CANCELLATION_NOTICE
+
+    @property
+    def attempts_left(self) -> int:
+        return MAX_WRONG_CODE_COUNT - self.wrong_code_count
+
+    @property
+    def resends_left(self) -> int:
+        return MAX_CODE_RESEND_COUNT - self.code_resend_count
+
+    @property
+    def is_handover_locked(self) -> bool:
+        return self.status == DeliveryStatus.COLLECTED and self.attempts_left <= 0
+
+
+class ProblemType(models.TextChoices):
+    RECIPIENT_ABSENT = "recipient_absent"
+    DAMAGED_GOODS = "damaged_goods"
+    STORE_CLOSED = "store_closed"
 
 
 class EventType(models.TextChoices):
@@ -161,7 +226,10 @@ class EventType(models.TextChoices):
 
 
 class DeliveryEvent(models.Model):
-    """One entry of a delivery's append-only log. `actor` is null for a timed event."""
+    """One entry of a delivery's append-only log. `actor` is null for a timed event.
+
+    `reason` is an agent's text, or the `ProblemType` that a deliverer reported.
+    """
 
     delivery = models.ForeignKey(Delivery, on_delete=models.CASCADE, related_name="events")
     type = models.CharField(max_length=20, choices=EventType)
