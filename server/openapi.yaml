@@ -372,6 +372,316 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /deliveries/{id}:
+    get:
+      operationId: deliveriesRetrieve
+      description: One delivery, with its itinerary along `routeId` or from `lat`
+        and `lon` or `postalCode`.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: lat
+        schema:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+      - in: query
+        name: lon
+        schema:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+      - in: query
+        name: postalCode
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 20
+      - in: query
+        name: routeId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - deliveries
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeliveryDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /deliveries/{id}/book:
+    post:
+      operationId: deliveriesBookCreate
+      description: Book an open delivery. A repeat by the same deliverer succeeds.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - deliveries
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BookRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeliveryWithRecipient'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /deliveries/{id}/cancel:
+    post:
+      operationId: deliveriesCancelCreate
+      description: Give up a booking before pickup. It counts as late after `freeCancellationEndsAt`.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - deliveries
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeliveryWithRecipient'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /deliveries/{id}/collect:
+    post:
+      operationId: deliveriesCollectCreate
+      description: Confirm the pickup of a ready order.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - deliveries
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeliveryWithRecipient'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /deliveries/{id}/handover:
+    post:
+      operationId: deliveriesHandoverCreate
+      description: Complete the delivery with the recipient's code. The fifth wrong
+        code locks the handover.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - deliveries
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/HandoverRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeliveryWithRecipient'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /deliveries/{id}/position:
+    post:
+      operationId: deliveriesPositionCreate
+      description: Store the position behind the recipient's arrival estimate. 409
+        unless collected.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - deliveries
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DelivererPositionRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /deliveries/{id}/problems:
+    post:
+      operationId: deliveriesProblemsCreate
+      description: Report a problem, which opens the support chat.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - deliveries
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ProblemRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeliveryWithRecipient'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /deliveries/{id}/resend-code:
+    post:
+      operationId: deliveriesResendCodeCreate
+      description: Send the recipient their code again, twice at most.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - deliveries
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeliveryWithRecipient'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /deliveries/mine:
+    get:
+      operationId: deliveriesMineList
+      description: 'The deliverer''s own deliveries: the soonest first or, in the
+        history, the latest first.'
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: tab
+        schema:
+          enum:
+          - upcoming
+          - in_progress
+          - history
+          type: string
+          minLength: 1
+        required: true
+      tags:
+      - deliveries
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedDelivererDeliveryList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /notifications:
     get:
       operationId: notificationsList
@@ -877,6 +1187,52 @@ paths:
                 $ref: '#/components/schemas/Error'
 components:
   schemas:
+    BookRequest:
+      type: object
+      properties:
+        routeId:
+          type: string
+          format: uuid
+          nullable: true
+    Booking:
+      type: object
+      properties:
+        orderRef:
+          type: string
+        onRouteId:
+          type: string
+          format: uuid
+          nullable: true
+        storeClosedReportedAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: If set, a cancellation does not count as late.
+        collectedAt:
+          type: string
+          format: date-time
+          nullable: true
+        endedAt:
+          type: string
+          format: date-time
+          nullable: true
+        returnedAt:
+          type: string
+          format: date-time
+          nullable: true
+        attemptsLeft:
+          type: integer
+        resendsLeft:
+          type: integer
+      required:
+      - attemptsLeft
+      - collectedAt
+      - endedAt
+      - onRouteId
+      - orderRef
+      - resendsLeft
+      - returnedAt
+      - storeClosedReportedAt
     Coverage:
       type: object
       properties:
@@ -892,6 +1248,203 @@ components:
           description: Null means fewer than 3.
       required:
       - driverCount
+      - windowEnd
+      - windowStart
+    DelivererDelivery:
+      type: object
+      description: Holds no recipient details, so the app can store it.
+      properties:
+        id:
+          type: string
+          format: uuid
+        status:
+          enum:
+          - open
+          - booked
+          - ready
+          - collected
+          - delivered
+          - failed
+          - cancelled
+          - expired
+          type: string
+          readOnly: true
+          description: Another deliverer's delivery reads `booked` unless it is cancelled
+            or expired.
+        store:
+          $ref: '#/components/schemas/PickupStore'
+        postalCode:
+          type: string
+        town:
+          type: string
+        windowStart:
+          type: string
+          format: date-time
+        windowEnd:
+          type: string
+          format: date-time
+        bags:
+          type: integer
+        weightClass:
+          enum:
+          - light
+          - medium
+          - heavy
+          type: string
+        tipCents:
+          type: integer
+        requiresAgeCheck:
+          type: boolean
+        approximatePosition:
+          $ref: '#/components/schemas/DeliveryPoint'
+        retailerNotes:
+          type: string
+        bookingClosesAt:
+          type: string
+          format: date-time
+        freeCancellationEndsAt:
+          type: string
+          format: date-time
+        booking:
+          allOf:
+          - $ref: '#/components/schemas/Booking'
+          nullable: true
+          readOnly: true
+          description: Only for the booked deliverer.
+        pickupToken:
+          type: string
+          nullable: true
+          readOnly: true
+          description: Only for the booked deliverer, until pickup.
+      required:
+      - approximatePosition
+      - bags
+      - booking
+      - bookingClosesAt
+      - freeCancellationEndsAt
+      - id
+      - pickupToken
+      - postalCode
+      - requiresAgeCheck
+      - retailerNotes
+      - status
+      - store
+      - tipCents
+      - town
+      - weightClass
+      - windowEnd
+      - windowStart
+    DelivererPositionRequest:
+      type: object
+      properties:
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lon:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+      required:
+      - lat
+      - lon
+    DeliveryDetail:
+      type: object
+      description: Holds no recipient details, so the app can store it.
+      properties:
+        id:
+          type: string
+          format: uuid
+        status:
+          enum:
+          - open
+          - booked
+          - ready
+          - collected
+          - delivered
+          - failed
+          - cancelled
+          - expired
+          type: string
+          readOnly: true
+          description: Another deliverer's delivery reads `booked` unless it is cancelled
+            or expired.
+        store:
+          $ref: '#/components/schemas/PickupStore'
+        postalCode:
+          type: string
+        town:
+          type: string
+        windowStart:
+          type: string
+          format: date-time
+        windowEnd:
+          type: string
+          format: date-time
+        bags:
+          type: integer
+        weightClass:
+          enum:
+          - light
+          - medium
+          - heavy
+          type: string
+        tipCents:
+          type: integer
+        requiresAgeCheck:
+          type: boolean
+        approximatePosition:
+          $ref: '#/components/schemas/DeliveryPoint'
+        retailerNotes:
+          type: string
+        bookingClosesAt:
+          type: string
+          format: date-time
+        freeCancellationEndsAt:
+          type: string
+          format: date-time
+        booking:
+          allOf:
+          - $ref: '#/components/schemas/Booking'
+          nullable: true
+          readOnly: true
+          description: Only for the booked deliverer.
+        pickupToken:
+          type: string
+          nullable: true
+          readOnly: true
+          description: Only for the booked deliverer, until pickup.
+        recipient:
+          allOf:
+          - $ref: '#/components/schemas/Recipient'
+          nullable: true
+          readOnly: true
+          description: Only for the booked deliverer, from pickup until 24 hours after
+            delivery.
+        itinerary:
+          allOf:
+          - $ref: '#/components/schemas/Itinerary'
+          readOnly: true
+      required:
+      - approximatePosition
+      - bags
+      - booking
+      - bookingClosesAt
+      - freeCancellationEndsAt
+      - id
+      - itinerary
+      - pickupToken
+      - postalCode
+      - recipient
+      - requiresAgeCheck
+      - retailerNotes
+      - status
+      - store
+      - tipCents
+      - town
+      - weightClass
       - windowEnd
       - windowStart
     DeliveryOffer:
@@ -950,6 +1503,110 @@ components:
       - weightClass
       - windowEnd
       - windowStart
+    DeliveryPoint:
+      type: object
+      properties:
+        lat:
+          type: number
+          format: double
+        lon:
+          type: number
+          format: double
+      required:
+      - lat
+      - lon
+    DeliveryWithRecipient:
+      type: object
+      description: Holds no recipient details, so the app can store it.
+      properties:
+        id:
+          type: string
+          format: uuid
+        status:
+          enum:
+          - open
+          - booked
+          - ready
+          - collected
+          - delivered
+          - failed
+          - cancelled
+          - expired
+          type: string
+          readOnly: true
+          description: Another deliverer's delivery reads `booked` unless it is cancelled
+            or expired.
+        store:
+          $ref: '#/components/schemas/PickupStore'
+        postalCode:
+          type: string
+        town:
+          type: string
+        windowStart:
+          type: string
+          format: date-time
+        windowEnd:
+          type: string
+          format: date-time
+        bags:
+          type: integer
+        weightClass:
+          enum:
+          - light
+          - medium
+          - heavy
+          type: string
+        tipCents:
+          type: integer
+        requiresAgeCheck:
+          type: boolean
+        approximatePosition:
+          $ref: '#/components/schemas/DeliveryPoint'
+        retailerNotes:
+          type: string
+        bookingClosesAt:
+          type: string
+          format: date-time
+        freeCancellationEndsAt:
+          type: string
+          format: date-time
+        booking:
+          allOf:
+          - $ref: '#/components/schemas/Booking'
+          nullable: true
+          readOnly: true
+          description: Only for the booked deliverer.
+        pickupToken:
+          type: string
+          nullable: true
+          readOnly: true
+          description: Only for the booked deliverer, until pickup.
+        recipient:
+          allOf:
+          - $ref: '#/components/schemas/Recipient'
+          nullable: true
+          readOnly: true
+          description: Only for the booked deliverer, from pickup until 24 hours after
+            delivery.
+      required:
+      - approximatePosition
+      - bags
+      - booking
+      - bookingClosesAt
+      - freeCancellationEndsAt
+      - id
+      - pickupToken
+      - postalCode
+      - recipient
+      - requiresAgeCheck
+      - retailerNotes
+      - status
+      - store
+      - tipCents
+      - town
+      - weightClass
+      - windowEnd
+      - windowStart
     EmailChangeRequest:
       type: object
       properties:
@@ -982,6 +1639,38 @@ components:
             type: array
             items:
               type: string
+    HandoverRequest:
+      type: object
+      properties:
+        code:
+          type: string
+          minLength: 1
+          pattern: ^[0-9]{4}$
+      required:
+      - code
+    Itinerary:
+      type: object
+      properties:
+        offer:
+          $ref: '#/components/schemas/Offer'
+        start:
+          allOf:
+          - $ref: '#/components/schemas/DeliveryPoint'
+          nullable: true
+          description: The route's start or the search position.
+        end:
+          allOf:
+          - $ref: '#/components/schemas/DeliveryPoint'
+          nullable: true
+          description: The route's end.
+        routeName:
+          type: string
+          nullable: true
+      required:
+      - end
+      - offer
+      - routeName
+      - start
     LoginRequest:
       type: object
       properties:
@@ -1129,6 +1818,20 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Coverage'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedDelivererDeliveryList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/DelivererDelivery'
         next:
           type: string
           format: uri
@@ -1318,6 +2021,55 @@ components:
       required:
       - password
       - phone
+    PickupStore:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        category:
+          enum:
+          - supermarket
+          - specialist
+          - independent
+          type: string
+        lat:
+          type: number
+          format: double
+        lon:
+          type: number
+          format: double
+        timeZone:
+          type: string
+        address:
+          type: string
+        postalCode:
+          type: string
+        town:
+          type: string
+      required:
+      - address
+      - category
+      - id
+      - lat
+      - lon
+      - name
+      - postalCode
+      - timeZone
+      - town
+    ProblemRequest:
+      type: object
+      properties:
+        problemType:
+          enum:
+          - recipient_absent
+          - damaged_goods
+          - store_closed
+          type: string
+      required:
+      - problemType
     PushDeviceRequest:
       type: object
       properties:
@@ -1352,6 +2104,42 @@ components:
       - routes
       - support
       - wallet
+    Recipient:
+      type: object
+      properties:
+        firstName:
+          type: string
+        phone:
+          type: string
+        address:
+          type: string
+        postalCode:
+          type: string
+        town:
+          type: string
+        lat:
+          type: number
+          format: double
+          nullable: true
+        lon:
+          type: number
+          format: double
+          nullable: true
+        hasPin:
+          type: boolean
+          description: If false, lat and lon are the town's centre.
+        accessNotes:
+          type: string
+      required:
+      - accessNotes
+      - address
+      - firstName
+      - hasPin
+      - lat
+      - lon
+      - phone
+      - postalCode
+      - town
     ResendCodeRequest:
       type: object
       properties:

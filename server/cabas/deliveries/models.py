@@ -2,6 +2,7 @@ from datetime import datetime, timedelta
 
 from django.db import models
 from django.db.models import F, Q
+from django.db.models.functions import Upper
 from django.utils import timezone
 
 from cabas.accounts.models import User
@@ -15,6 +16,7 @@ MAX_BAGS = 10
 MIN_TIP_CENTS = 100
 MAX_TIP_CENTS = 5000
 MAX_WINDOW_DURATION = timedelta(hours=12)
+MAX_WINDOW_HORIZON = timedelta(days=90)
 BOOKING_CUTOFF = timedelta(minutes=30)
 FREE_CANCELLATION_NOTICE = timedelta(hours=2)
 HANDOVER_CODE_LENGTH = 4
@@ -135,6 +137,10 @@ class Delivery(UuidModel):
                 name="delivery_alerts_due",
             ),
             models.Index(fields=["store", "window_start"], name="delivery_by_store"),
+            models.Index(fields=["store", "ended_at"], name="delivery_ended_by_store"),
+            models.Index(Upper("order_ref"), F("created_at").desc(), name="delivery_by_order_ref"),
+            models.Index(fields=["recipient_phone", "-created_at"], name="delivery_by_recipient"),
+            models.Index(fields=["deliverer", "-created_at"], name="delivery_deliverer_latest"),
             models.Index(
                 fields=["deliverer", "status"],
                 include=["on_route_id"],

@@ -9,6 +9,7 @@ from cabas.accounts.models import User
 from cabas.deliveries.models import AWAITING_PICKUP_STATUSES, Delivery, DeliveryStatus
 
 RECIPIENT_ACCESS_AFTER_DELIVERY = timedelta(hours=24)
+PUBLIC_STATUSES = (DeliveryStatus.OPEN, DeliveryStatus.CANCELLED, DeliveryStatus.EXPIRED)
 
 
 class DeliveryTab(models.TextChoices):
@@ -28,6 +29,13 @@ class Recipient:
     lon: float | None
     has_pin: bool
     access_notes: str
+
+
+def get_visible_status(*, delivery: Delivery, viewer: User) -> str:
+    """Return the status, without the progress of a booking that is not the deliverer `viewer`'s."""
+    if delivery.deliverer_id == viewer.id or delivery.status in PUBLIC_STATUSES:
+        return delivery.status
+    return DeliveryStatus.BOOKED
 
 
 def get_recipient(*, delivery: Delivery, viewer: User) -> Recipient | None:

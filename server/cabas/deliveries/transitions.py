@@ -26,6 +26,9 @@ FAILED = DeliveryStatus.FAILED
 CANCELLED = DeliveryStatus.CANCELLED
 EXPIRED = DeliveryStatus.EXPIRED
 
+# The wallet's pending tips, the dashboard and the chat's delivery card also depend on the status.
+DELIVERER_TOPICS = (Topic.DELIVERIES, Topic.WALLET, Topic.REWARDS, Topic.CHAT)
+
 
 class Transition(NamedTuple):
     sources: set[DeliveryStatus]
@@ -102,7 +105,4 @@ def publish_delivery_change(*, store_id: UUID, deliverer_id: UUID | None = None)
     publish_change(get_store_group(store_id), Topic.ORDERS)
     publish_change(AGENTS_GROUP, Topic.INBOX)
     if deliverer_id:
-        # The wallet's pending tips are those of the deliverer's active deliveries.
-        publish_change(
-            get_user_group(deliverer_id), Topic.DELIVERIES, Topic.WALLET, Topic.REWARDS
-        )
+        publish_change(get_user_group(deliverer_id), *DELIVERER_TOPICS)

@@ -4,8 +4,7 @@ from django.db import transaction
 
 from cabas.accounts.locks import lock_user
 from cabas.accounts.models import User, UserStatus
-from cabas.accounts.suspension import reinstate_user, suspend_user
-from cabas.core.live import Topic, get_user_group, publish_change
+from cabas.accounts.services import reinstate_user, suspend_user
 from cabas.deliveries.errors import InvalidTransitionError
 from cabas.deliveries.locks import lock_delivery, select_locked_deliveries
 from cabas.deliveries.models import AWAITING_PICKUP_STATUSES, Delivery, EventType
@@ -68,7 +67,8 @@ def suspend_deliverer(*, user: User, actor: User, reason: str) -> User:
     for delivery in bookings.order_by("id"):
         # The store reads the event log, so `reason` stays on the account only.
         _release_locked_booking(delivery, actor, reason="")
-    return _announce_account_change(user, NotificationKind.ACCOUNT_SUSPENDED)
+    notify_users(user_ids=[user.id], kind=NotificationKind.ACCOUNT_SUSPENDED)
+    return user
 
 
 @transaction.atomic
@@ -77,17 +77,11 @@ def reinstate_deliverer(*, user: User) -> User:
     if user.status == UserStatus.ACTIVE:
         return user
     reinstate_user(user=user)
-    return _announce_account_change(user, NotificationKind.ACCOUNT_REINSTATED)
+    notify_users(user_ids=[user.id], kind=NotificationKind.ACCOUNT_REINSTATED)
+    return user
 
 
 def _release_locked_booking(delivery: Delivery, actor: User, reason: str) -> None:
     # Reopening removes the deliverer from `delivery`, so the notification comes first.
     notify_deliverer(delivery=delivery, kind=NotificationKind.BOOKING_RELEASED)
     reopen_delivery(delivery=delivery, actor=actor, reason=reason)
-
-
-def _announce_account_change(user: User, kind: NotificationKind) -> User:
-    notify_users(user_ids=[user.id], kind=kind)
-    publish_change(get_user_group(user.id), Topic.ACCOUNT)
-    user.refresh_from_db()
-    return user

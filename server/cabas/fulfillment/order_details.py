@@ -1,7 +1,7 @@
 """The rules of an order's input, shared by the store API and the CSV import."""
 
 from dataclasses import dataclass
-from datetime import UTC, datetime, timedelta
+from datetime import UTC, datetime
 from typing import Any
 from zoneinfo import ZoneInfo
 
@@ -16,13 +16,12 @@ from cabas.deliveries.models import (
     MAX_BAGS,
     MAX_TIP_CENTS,
     MAX_WINDOW_DURATION,
+    MAX_WINDOW_HORIZON,
     MIN_BAGS,
     MIN_TIP_CENTS,
     WeightClass,
 )
 from cabas.geography.locations import resolve_location
-
-MAX_WINDOW_HORIZON = timedelta(days=180)
 
 
 @dataclass(frozen=True)
@@ -127,5 +126,5 @@ def find_window_errors(window_start: datetime, window_end: datetime) -> dict[str
     if window_end - window_start > MAX_WINDOW_DURATION:
         return {"window_end": gettext("The window can last 12 hours at most.")}
     if window_start > now + MAX_WINDOW_HORIZON:
-        return {"window_start": gettext("The window must start within 180 days.")}
+        return {"window_start": gettext("The window must start within 90 days.")}
     return {}
