@@ -11,6 +11,7 @@ export function buildUser(overrides: Partial<User> = {}): User {
     firstName: 'Camille',
     birthDate: '1990-04-12',
     hasCar: true,
+    vehicleDescription: '',
     fuelCostCentsPerKm: 12,
     language: 'en',
     referralCode: 'K7M2QX9D',

@@ -10,10 +10,13 @@ import {
 } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { Device } from '../adapters/types';
 import { getLanguage, type Language } from '../locales/i18n';
 import { activateAccountStorage } from '../services/accountStorage';
 import { buildAuthorization, httpClient, setCredentials } from '../services/httpClient';
 import { saveLanguage } from '../services/languagePreference';
+import { stopTracking } from '../services/positionTracking';
+import { writeRecipients } from '../services/recipientStorage';
 import {
   retryUntilUnlocked,
   type StoredSession,
@@ -48,11 +51,15 @@ function revokeToken(token: string): void {
     .catch(() => undefined);
 }
 
+async function eraseDeliveryData(device: Device): Promise<void> {
+  await Promise.all([stopTracking(device), writeRecipients(device.secureStorage, {})]);
+}
+
 export function SessionProvider({
   initialSession,
   children,
 }: PropsWithChildren<{ initialSession: StoredSession | null }>): ReactElement {
-  const { secureStorage, push } = useDevice();
+  const device = useDevice();
   const [{ session, expiredUser }, setState] = useState<SessionState>({
     session: initialSession,
     expiredUser: null,
@@ -71,13 +78,14 @@ export function SessionProvider({
   }, [session]);
 
   useEffect(
-    () => retryUntilUnlocked(() => writeSession(secureStorage, session)),
-    [secureStorage, session],
+    () => retryUntilUnlocked(() => writeSession(device.secureStorage, session)),
+    [device, session],
   );
 
   useEffect(() => {
     void activateAccountStorage(userId);
-  }, [userId]);
+    if (userId === null) return retryUntilUnlocked(() => eraseDeliveryData(device));
+  }, [device, userId]);
 
   const value = useMemo<Session>(
     () => ({
@@ -90,7 +98,7 @@ export function SessionProvider({
         setCredentials(null);
         setState({ session: null, expiredUser: null });
         if (session) revokeToken(session.token);
-        void push.unregister();
+        void device.push.unregister();
       },
       updateUser: (user) =>
         setState((state) =>
@@ -100,7 +108,7 @@ export function SessionProvider({
         ),
       setLanguage: saveLanguage,
     }),
-    [expiredUser, language, push, session],
+    [device, expiredUser, language, session],
   );
 
   return <SessionContext value={value}>{children}</SessionContext>;

@@ -6,11 +6,16 @@ import { i18n } from '../locales/i18n';
 import { api } from '../services/api';
 
 import { REFETCH_INTERVAL_MS } from './useApiQuery';
+import { useIsOffline } from './useIsOffline';
 
 /** Keeps the session's user, and the server's texts, up to date. */
 export function useAccountSync(): void {
   const queryClient = useQueryClient();
-  const updateUser = useEffectEvent(useSession().updateUser);
+  const session = useSession();
+  const { language } = session;
+  const isOffline = useIsOffline();
+  const updateUser = useEffectEvent(session.updateUser);
+  const getAccountLanguage = useEffectEvent(() => session.user?.language);
   const { data: user } = useQuery({
     queryKey: ['account'],
     queryFn: ({ signal }) => api.get('/account', { signal }),
@@ -20,6 +25,16 @@ export function useAccountSync(): void {
   useEffect(() => {
     if (user) updateUser(user);
   }, [user]);
+
+  // Pushes and text messages use the account's language. A change made on another phone does not
+  // trigger this effect, so two phones never overwrite each other in a loop.
+  useEffect(() => {
+    if (isOffline || language === getAccountLanguage()) return;
+    api.patch('/account', { body: { language } }).then(
+      (account) => queryClient.setQueryData(['account'], account),
+      () => undefined,
+    );
+  }, [isOffline, language, queryClient]);
 
   useEffect(() => {
     const refetchTexts = () => void queryClient.invalidateQueries();

@@ -12,7 +12,7 @@ class Notification(UuidModel):
     )
     kind = models.CharField(max_length=30, choices=NotificationKind)
     # The delivery, wallet transaction or support thread that a tap opens, depending on `kind`.
-    subject_id = models.UUIDField(null=True)
+    subject_id = models.UUIDField(null=True, db_index=True)
     params = models.JSONField(default=dict)
     read_at = models.DateTimeField(null=True)
     # Null once the push has been sent, skipped or abandoned.

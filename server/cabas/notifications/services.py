@@ -57,6 +57,15 @@ def mark_notifications_read(*, user: User, kind: NotificationKind | None = None)
 
 
 @transaction.atomic
+def delete_notifications(*, kind: NotificationKind, subject_id: UUID) -> None:
+    """Delete every user's notifications of `kind` about `subject_id`."""
+    notifications = Notification.objects.filter(kind=kind, subject_id=subject_id)
+    for user_id in set(notifications.values_list("user_id", flat=True)):
+        publish_change(get_user_group(user_id), Topic.NOTIFICATIONS)
+    notifications.delete()
+
+
+@transaction.atomic
 def update_push_settings(*, user: User, enabled_by_category: Mapping[str, bool]) -> None:
     for category, is_enabled in sorted(enabled_by_category.items()):
         if is_enabled:
