@@ -1,0 +1,49 @@
+import { act, fireEvent, renderHook, screen } from '@testing-library/react-native';
+import { Modal } from 'react-native';
+
+import { DialogProvider, useDialog } from './DialogContext';
+
+function openConfirmDialog(): jest.Mock {
+  const onResult = jest.fn();
+  const { result } = renderHook(useDialog, { wrapper: DialogProvider });
+  act(() => void result.current.confirm({ title: 'Delete?', confirmLabel: 'Yes' }).then(onResult));
+  return onResult;
+}
+
+async function pressButton(name: string): Promise<void> {
+  await act(async () => fireEvent.press(screen.getByRole('button', { name })));
+}
+
+describe('useDialog', () => {
+  it.each([
+    ['Yes', true],
+    ['Cancel', false],
+  ])('resolves a press on %s to %s', async (name, expected) => {
+    const onResult = openConfirmDialog();
+
+    await pressButton(name);
+
+    expect(onResult).toHaveBeenCalledWith(expected);
+  });
+
+  it('resolves Android back to false', async () => {
+    const onResult = openConfirmDialog();
+
+    await act(async () => fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose'));
+
+    expect(onResult).toHaveBeenCalledWith(false);
+  });
+
+  it('shows a second dialog only after the first one closes', async () => {
+    const { result } = renderHook(useDialog, { wrapper: DialogProvider });
+    act(() => {
+      void result.current.showResult({ title: 'First' });
+      void result.current.showResult({ title: 'Second' });
+    });
+    expect(screen.queryByText('Second')).toBeNull();
+
+    await pressButton('OK');
+
+    expect(screen.getByText('Second')).toBeOnTheScreen();
+  });
+});
