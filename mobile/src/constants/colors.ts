@@ -32,6 +32,7 @@ export type Colors = Record<Tone, ToneColors> & {
   /** Text and icons on an `onPrimary` background. */
   primaryOnWhite: string;
   backdrop: string;
+  star: string;
 };
 
 export const lightColors: Colors = {
@@ -57,6 +58,7 @@ export const lightColors: Colors = {
   onPrimaryFaint: 'rgba(255, 255, 255, 0.1)',
   primaryOnWhite: '#0068D8',
   backdrop: 'rgba(15, 23, 42, 0.55)',
+  star: '#D97706',
 };
 
 export const darkColors: Colors = {
@@ -82,6 +84,7 @@ export const darkColors: Colors = {
   onPrimaryFaint: 'rgba(255, 255, 255, 0.08)',
   primaryOnWhite: '#0068D8',
   backdrop: 'rgba(0, 0, 0, 0.7)',
+  star: '#FBBF24',
 };
 
 /** For surfaces that ignore the theme: QR codes, the camera view and the photo viewer. */

@@ -1,5 +1,6 @@
-import { formatDay, formatRelativeTime, formatWindow } from './dates';
 import { i18n } from '../locales/i18n';
+
+import { formatDay, formatRelativeTime, formatWindow } from './dates';
 
 beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-11T12:00:00Z') }));
 afterEach(() => jest.useRealTimers());

@@ -1,5 +1,6 @@
-import { formatAmountInput, formatMoney, formatSignedMoney, parseAmount } from './money';
 import { i18n } from '../locales/i18n';
+
+import { formatAmountInput, formatMoney, formatSignedMoney, parseAmount } from './money';
 
 describe('formatMoney', () => {
   it.each([

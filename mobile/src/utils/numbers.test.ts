@@ -1,5 +1,6 @@
-import { formatKm, formatMinutes, formatPercent } from './numbers';
 import { i18n } from '../locales/i18n';
+
+import { formatKm, formatMinutes, formatPercent } from './numbers';
 
 it.each([
   [1.84, '1.8\u00A0km'],

@@ -1,5 +1,12 @@
-import { formatMonth, formatPlainDate, formatWeekday, toLocalDate, toPlainDate } from './plainDates';
 import { i18n } from '../locales/i18n';
+
+import {
+  formatMonth,
+  formatPlainDate,
+  formatWeekday,
+  toLocalDate,
+  toPlainDate,
+} from './plainDates';
 
 it.each(['00:00', '23:59'])('toPlainDate keeps the date of a local Date at %s', (time) => {
   expect(toPlainDate(toLocalDate('2009-01-11', time))).toBe('2009-01-11');

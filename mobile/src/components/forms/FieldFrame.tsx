@@ -48,6 +48,6 @@ export function FieldFrame({
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
-  labelRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  label: { flex: 1 },
+  labelRow: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
+  label: { flexShrink: 1 },
 });

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Tone } from '../../constants/colors';
@@ -9,6 +9,7 @@ import { createStyles } from '../../context/ThemeContext';
 import { Button, type ButtonVariant } from './Button';
 import { FadeInView } from './FadeInView';
 import { IconTile } from './IconTile';
+import { Overlay } from './Overlay';
 import { Text } from './Text';
 import { toneIcons } from './toneIcons';
 
@@ -30,15 +31,8 @@ export function Dialog({
 }: DialogProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  // No native animation: iOS drops a modal that is presented while another one is animating out.
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onDismiss}
-    >
+    <Overlay label={title} onRequestClose={onDismiss}>
       <FadeInView
         style={[styles.backdrop, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
       >
@@ -61,7 +55,7 @@ export function Dialog({
           </ScrollView>
         </View>
       </FadeInView>
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -9,6 +9,9 @@ import { PressableScale } from './PressableScale';
 import { Text } from './Text';
 import type { Option, OptionValue } from './option';
 
+/** The share of the track that is split equally; the rest goes to the longer labels. */
+const MIN_WIDTH_PERCENT = 84;
+
 type SegmentedControlProps<Value extends OptionValue> = {
   options: readonly Option<Value>[];
   value: Value | undefined;
@@ -37,7 +40,7 @@ export function SegmentedControl<Value extends OptionValue>({
               ? { role: 'tab', 'aria-selected': isSelected }
               : { role: 'radio', 'aria-checked': isSelected })}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, { minWidth: `${MIN_WIDTH_PERCENT / options.length}%` }]}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
               <Text

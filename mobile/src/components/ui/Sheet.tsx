@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '../../constants/theme';
@@ -9,6 +9,7 @@ import { createStyles } from '../../context/ThemeContext';
 
 import { FadeInView } from './FadeInView';
 import { IconButton } from './IconButton';
+import { Overlay } from './Overlay';
 import { Text } from './Text';
 
 export type SheetProps = PropsWithChildren<{
@@ -26,13 +27,7 @@ export function Sheet({ visible, title, onClose, children }: SheetProps): ReactE
     return null;
   }
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Overlay label={title} onRequestClose={onClose}>
       <FadeInView style={styles.backdrop}>
         <FadeInView offsetY={spacing.xxxl} style={styles.sheet} onAccessibilityEscape={onClose}>
           <View style={styles.header}>
@@ -50,7 +45,7 @@ export function Sheet({ visible, title, onClose, children }: SheetProps): ReactE
         </FadeInView>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
       </FadeInView>
-    </Modal>
+    </Overlay>
   );
 }
 

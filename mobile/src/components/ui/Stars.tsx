@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useTheme } from '../../context/ThemeContext';
 import { formatRating } from '../../utils/numbers';
 
 import { Icon } from './Icon';
@@ -14,6 +15,7 @@ type StarsProps = { rating: number; size?: number };
 /** Five stars, filled up to `rating` rounded to the nearest integer. */
 export function Stars({ rating, size = 16 }: StarsProps): ReactElement {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   return (
     <View
       accessible
@@ -28,7 +30,7 @@ export function Stars({ rating, size = 16 }: StarsProps): ReactElement {
             key={value}
             icon={Star}
             size={size}
-            tone={isFilled ? 'warning' : 'secondary'}
+            color={isFilled ? colors.star : colors.inputBorder}
             filled={isFilled}
           />
         );

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
+import { useTheme } from '../../context/ThemeContext';
 
 import { Icon } from './Icon';
 import { PressableScale } from './PressableScale';
@@ -19,6 +20,7 @@ type StarsInputProps = {
 
 export function StarsInput({ label, value, onChange }: StarsInputProps): ReactElement {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   return (
     <View role="radiogroup" aria-label={label} style={styles.row}>
       {STAR_VALUES.map((count) => (
@@ -33,7 +35,7 @@ export function StarsInput({ label, value, onChange }: StarsInputProps): ReactEl
           <Icon
             icon={Star}
             size={32}
-            tone={count <= value ? 'warning' : 'secondary'}
+            color={count <= value ? colors.star : colors.inputBorder}
             filled={count <= value}
           />
         </PressableScale>
