@@ -6,9 +6,10 @@ export const SERVER_DIRECTORY = path.join(ROOT_DIRECTORY, 'server');
 export const MOBILE_DIRECTORY = path.join(ROOT_DIRECTORY, 'mobile');
 export const PREVIEW_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev/preview');
 
-/** Expo then needs no network or account, and opens no window. */
+/** Expo then needs no network or account, opens no window and writes no tsconfig.json. */
 export const EXPO_ENVIRONMENT = {
   EXPO_NO_TELEMETRY: '1',
+  EXPO_NO_TYPESCRIPT_SETUP: '1',
   EXPO_OFFLINE: '1',
   EXPO_UNSTABLE_HEADLESS: '1',
 };

@@ -1,6 +1,11 @@
 import { connect } from 'node:net';
 import { setTimeout } from 'node:timers/promises';
 
+export const API_PORT = 8000;
+export const EXPO_PORT = 8081;
+export const PREVIEW_PORT = 8082;
+export const DEV_PORTS = [API_PORT, EXPO_PORT, PREVIEW_PORT];
+
 const POLL_INTERVAL_MS = 200;
 
 export function isPortInUse(port: number): Promise<boolean> {
