@@ -39,7 +39,10 @@ function checkBundle(platform: string): void {
   console.log(`${platform}: ${(size / 1e6).toFixed(2)} MB, ${sources.length} modules`);
 
   assert.ok(size < MAX_BUNDLE_BYTES, `The ${platform} bundle exceeds ${MAX_BUNDLE_BYTES} bytes.`);
-  assert.ok(sources.includes(PRODUCTION_ENTRY), `The ${platform} bundle lacks ${PRODUCTION_ENTRY}.`);
+  assert.ok(
+    sources.includes(PRODUCTION_ENTRY),
+    `The ${platform} bundle lacks ${PRODUCTION_ENTRY}.`,
+  );
   assert.deepEqual(
     sources.filter((source) => DEVELOPMENT_SOURCE.test(source)),
     [],

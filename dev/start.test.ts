@@ -69,7 +69,9 @@ describe('npm run dev', { timeout: TIMEOUT_MS }, () => {
   after(interruptProcessGroup);
 
   it('accepts the demo logins of the app', async () => {
-    for (const { email, password } of readDemoAccounts().filter(({ role }) => role !== 'operator')) {
+    for (const { email, password } of readDemoAccounts().filter(
+      ({ role }) => role !== 'operator',
+    )) {
       const response = await fetch(`http://${LAN_ADDRESS}:${API_PORT}/auth/login`, {
         method: 'POST',
         headers: { 'Content-Type': 'application/json' },
