@@ -1,5 +1,3 @@
-from uuid import UUID
-
 from django.db import models
 from django.db.models import Q
 from django.utils import timezone
@@ -9,6 +7,7 @@ from cabas.core.models import UuidModel
 from cabas.deliveries.models import Delivery
 
 MAX_MESSAGE_LENGTH = 2000
+MAX_CLIENT_ID_LENGTH = 64
 MAX_REASON_LENGTH = 500
 
 
@@ -57,12 +56,8 @@ class MessageKind(models.TextChoices):
     RESOLUTION = "resolution"  # A system entry: an agent resolved the thread.
 
 
-def get_photo_directory(thread_id: UUID) -> str:
-    return f"chat/{thread_id}"
-
-
 def build_photo_path(message: "ChatMessage", filename: str) -> str:
-    return f"{get_photo_directory(message.thread_id)}/{message.id}.jpg"
+    return f"chat/{message.id.hex[:2]}/{message.id}.jpg"
 
 
 class ChatMessage(UuidModel):
@@ -76,7 +71,7 @@ class ChatMessage(UuidModel):
     reason = models.CharField(max_length=20, choices=ThreadReason, blank=True)
     delivery = models.ForeignKey(Delivery, null=True, on_delete=models.SET_NULL, related_name="+")
     # Chosen by the sender's app, which uses it to match a pending message with the stored one.
-    client_id = models.CharField(max_length=64, blank=True)
+    client_id = models.CharField(max_length=MAX_CLIENT_ID_LENGTH, blank=True)
 
     class Meta:
         indexes = [models.Index(fields=["thread", "-created_at"], name="message_by_thread")]
