@@ -11,6 +11,8 @@ from django.db import transaction
 from django.db.models import QuerySet
 
 from cabas.accounts.models import LIVE_STATUSES, Role, User, UserStatus
+from cabas.accounts.locks import lock_user
+from cabas.core.errors import NotFoundError
 from cabas.core.live import AGENTS_GROUP, Topic, get_user_group, publish_change
 from cabas.core.rate_limits import RateLimit, consume_rate_limit
 from cabas.deliveries.models import Delivery
@@ -195,7 +197,8 @@ def _lock_thread(user_id: UUID) -> Thread:
 
 def _lock_thread_and_user(user_id: UUID) -> Thread:
     """The user lock keeps a concurrent account deletion from leaving a thread behind."""
-    User.objects.select_for_update(no_key=True).get(id=user_id, status__in=LIVE_STATUSES)
+    if lock_user(user_id).status not in LIVE_STATUSES:
+        raise NotFoundError
     return _lock_thread(user_id)
 
 

@@ -1,3 +1,141 @@
-from django.urls import URLPattern
+from typing import Any
+from uuid import UUID
 
-urlpatterns: list[URLPattern] = []
+from django.db import transaction
+from django.urls import path
+from drf_spectacular.utils import extend_schema, extend_schema_field
+from rest_framework import serializers
+from rest_framework.request import Request
+from rest_framework.response import Response
+
+from cabas.accounts.models import LIVE_STATUSES, Role, User
+from cabas.api.agent.summaries import (
+    ActionReasonSerializer,
+    AgentDeliverySummarySerializer,
+    AgentUserSummarySerializer,
+)
+from cabas.api.schema import IDEMPOTENCY_KEY_PARAMETER
+from cabas.api.views import AgentView
+from cabas.fulfillment.agent_actions import reinstate_deliverer, suspend_deliverer
+from cabas.ratings.selectors import get_average_rating
+from cabas.support.audit import list_account_actions, record_agent_action
+from cabas.support.lookup import list_supported_users, list_user_deliveries
+from cabas.support.models import AgentAction, AgentActionType
+from cabas.wallet.models import TransactionStatus, TransactionType, WalletTransaction
+from cabas.wallet.selectors import get_balance_cents
+
+RECENT_ROW_COUNT = 5
+
+
+class AgentActionSerializer(serializers.Serializer[AgentAction]):
+    id = serializers.UUIDField()
+    type = serializers.ChoiceField(AgentActionType.choices)
+    agent_name = serializers.CharField(source="agent.first_name")
+    reason = serializers.CharField()
+    amount_cents = serializers.IntegerField(allow_null=True)
+    created_at = serializers.DateTimeField()
+
+
+class AgentTransactionSerializer(serializers.Serializer[WalletTransaction]):
+    id = serializers.UUIDField()
+    type = serializers.ChoiceField(TransactionType.choices)
+    status = serializers.ChoiceField(TransactionStatus.choices)
+    amount_cents = serializers.IntegerField()
+    created_at = serializers.DateTimeField()
+
+
+class AgentUserSerializer(AgentUserSummarySerializer):
+    created_at = serializers.DateTimeField()
+    suspension_reason = serializers.CharField()
+    balance_cents = serializers.SerializerMethodField()
+    average_rating = serializers.SerializerMethodField()
+    late_cancellation_count = serializers.IntegerField(source="late_cancellations.count")
+    recent_deliveries = serializers.SerializerMethodField()
+    recent_transactions = serializers.SerializerMethodField()
+    recent_actions = serializers.SerializerMethodField()
+
+    def get_balance_cents(self, user: User) -> int:
+        return get_balance_cents(user=user)
+
+    def get_average_rating(self, user: User) -> float | None:
+        return get_average_rating(deliverer_id=user.id)
+
+    @extend_schema_field(AgentDeliverySummarySerializer(many=True))
+    def get_recent_deliveries(self, user: User) -> Any:
+        deliveries = list_user_deliveries(user=user)[:RECENT_ROW_COUNT]
+        return AgentDeliverySummarySerializer(deliveries, many=True).data
+
+    @extend_schema_field(AgentTransactionSerializer(many=True))
+    def get_recent_transactions(self, user: User) -> Any:
+        transactions = user.wallet_transactions.order_by("-created_at")[:RECENT_ROW_COUNT]
+        return AgentTransactionSerializer(transactions, many=True).data
+
+    @extend_schema_field(AgentActionSerializer(many=True))
+    def get_recent_actions(self, user: User) -> Any:
+        actions = list_account_actions(user=user)[:RECENT_ROW_COUNT]
+        return AgentActionSerializer(actions, many=True).data
+
+
+def get_live_deliverer(user_id: UUID) -> User:
+    """Store staff are managed by the operator, so account actions apply to deliverers only."""
+    return User.objects.get(id=user_id, role=Role.DELIVERER, status__in=LIVE_STATUSES)
+
+
+class UserView(AgentView):
+    @extend_schema(responses=AgentUserSerializer)
+    def get(self, request: Request, user_id: UUID) -> Response:
+        """A deliverer or a member of a store's staff."""
+        return Response(AgentUserSerializer(list_supported_users().get(id=user_id)).data)
+
+
+class SuspendView(AgentView):
+    @extend_schema(
+        parameters=[IDEMPOTENCY_KEY_PARAMETER],
+        request=ActionReasonSerializer,
+        responses=AgentActionSerializer,
+    )
+    def post(self, request: Request, user_id: UUID) -> Response:
+        """Suspend a deliverer, who sees `reason`, and release their uncollected bookings."""
+        reason = self.validate_body(ActionReasonSerializer)["reason"]
+        user = get_live_deliverer(user_id)
+
+        @transaction.atomic
+        def perform_suspension() -> AgentAction:
+            suspend_deliverer(user=user, actor=self.user, reason=reason)
+            return record_agent_action(
+                agent=self.user, action_type=AgentActionType.SUSPEND_USER, user=user, reason=reason
+            )
+
+        action = self.create_once(AgentAction.objects.all(), perform_suspension)
+        return Response(AgentActionSerializer(action).data)
+
+
+class ReinstateView(AgentView):
+    @extend_schema(
+        parameters=[IDEMPOTENCY_KEY_PARAMETER],
+        request=ActionReasonSerializer,
+        responses=AgentActionSerializer,
+    )
+    def post(self, request: Request, user_id: UUID) -> Response:
+        reason = self.validate_body(ActionReasonSerializer)["reason"]
+        user = get_live_deliverer(user_id)
+
+        @transaction.atomic
+        def perform_reinstatement() -> AgentAction:
+            reinstate_deliverer(user=user)
+            return record_agent_action(
+                agent=self.user,
+                action_type=AgentActionType.REINSTATE_USER,
+                user=user,
+                reason=reason,
+            )
+
+        action = self.create_once(AgentAction.objects.all(), perform_reinstatement)
+        return Response(AgentActionSerializer(action).data)
+
+
+urlpatterns = [
+    path("agent/users/<uuid:user_id>", UserView.as_view()),
+    path("agent/users/<uuid:user_id>/suspend", SuspendView.as_view()),
+    path("agent/users/<uuid:user_id>/reinstate", ReinstateView.as_view()),
+]

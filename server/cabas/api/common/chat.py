@@ -94,7 +94,7 @@ class ChatThreadView(AuthenticatedView):
         if delivery_id := self.validate_query(ChatThreadQuerySerializer).get("delivery_id"):
             delivery = selectors.get_attachable_delivery(user=self.user, delivery_id=delivery_id)
         summary = {"unread_count": thread.user_unread_count if thread else 0, "delivery": delivery}
-        return Response(ChatThreadSerializer(summary).data)
+        return Response(ChatThreadSerializer(summary, context={"request": request}).data)
 
 
 class ChatReadView(AuthenticatedView):

@@ -4,7 +4,9 @@ from django.urls import reverse
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
+from cabas.accounts.models import Role
 from cabas.deliveries.models import Delivery, DeliveryStatus
+from cabas.deliveries.selectors import get_visible_status
 from cabas.support.models import (
     MAX_MESSAGE_LENGTH,
     ChatMessage,
@@ -60,7 +62,14 @@ class ThreadDeliverySerializer(serializers.Serializer[Delivery]):
     id = serializers.UUIDField()
     order_ref = serializers.CharField()
     store_name = serializers.CharField(source="store.name")
-    status = serializers.ChoiceField(DeliveryStatus.choices)
+    status = serializers.SerializerMethodField()
+
+    @extend_schema_field(serializers.ChoiceField(DeliveryStatus.choices))
+    def get_status(self, delivery: Delivery) -> str:
+        reader = self.context["request"].user
+        if reader.role == Role.DELIVERER:
+            return get_visible_status(delivery=delivery, viewer=reader)
+        return delivery.status
 
 
 class ChatThreadSerializer(serializers.Serializer[Any]):
