@@ -120,6 +120,467 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /agent/deliveries/{deliveryId}:
+    get:
+      operationId: agentDeliveriesRetrieve
+      parameters:
+      - in: path
+        name: deliveryId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - agent
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AgentDelivery'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /agent/deliveries/{deliveryId}/actions:
+    post:
+      operationId: agentDeliveriesActionsCreate
+      description: Perform one of the delivery's `allowedActions`.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+        description: Repeating a request with the same key returns the object of the
+          first one.
+      - in: path
+        name: deliveryId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - agent
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DeliveryActionRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AgentDelivery'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /agent/lookup:
+    get:
+      operationId: agentLookupRetrieve
+      description: The matching accounts, and the 20 latest matching deliveries.
+      parameters:
+      - in: query
+        name: search
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 254
+        description: An order number, an e-mail address or a phone number.
+        required: true
+      tags:
+      - agent
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LookupResult'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /agent/threads:
+    get:
+      operationId: agentThreadsList
+      description: 'The inbox: threads about a delivery that is under way first, then
+        the newest.'
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: filter
+        schema:
+          enum:
+          - open
+          - mine
+          - resolved
+          type: string
+          default: open
+          minLength: 1
+      tags:
+      - agent
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedAgentThreadList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: agentThreadsCreate
+      description: Get or create a user's thread. It enters the inbox with its first
+        message.
+      tags:
+      - agent
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewThreadRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AgentThread'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /agent/threads/{threadId}:
+    get:
+      operationId: agentThreadsRetrieve
+      parameters:
+      - in: path
+        name: threadId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - agent
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AgentThread'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /agent/threads/{threadId}/assign:
+    post:
+      operationId: agentThreadsAssignCreate
+      description: Assign the thread to the calling agent.
+      parameters:
+      - in: path
+        name: threadId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - agent
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AgentThread'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /agent/threads/{threadId}/messages:
+    get:
+      operationId: agentThreadsMessagesList
+      description: The thread's messages, newest first.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: path
+        name: threadId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - agent
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedChatMessageList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: agentThreadsMessagesCreate
+      description: Reply. A thread without an assignee is assigned to the calling
+        agent.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+        description: Repeating a request with the same key returns the object of the
+          first one.
+      - in: path
+        name: threadId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - agent
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewMessageRequest'
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/NewMessageRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChatMessage'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /agent/threads/{threadId}/resolve:
+    post:
+      operationId: agentThreadsResolveCreate
+      parameters:
+      - in: path
+        name: threadId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - agent
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ResolutionRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AgentThread'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /agent/threads/{threadId}/unassign:
+    post:
+      operationId: agentThreadsUnassignCreate
+      parameters:
+      - in: path
+        name: threadId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - agent
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AgentThread'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /agent/users/{userId}:
+    get:
+      operationId: agentUsersRetrieve
+      description: A deliverer or a member of a store's staff.
+      parameters:
+      - in: path
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - agent
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AgentUser'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /agent/users/{userId}/reinstate:
+    post:
+      operationId: agentUsersReinstateCreate
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+        description: Repeating a request with the same key returns the object of the
+          first one.
+      - in: path
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - agent
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ActionReasonRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AgentAction'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /agent/users/{userId}/suspend:
+    post:
+      operationId: agentUsersSuspendCreate
+      description: Suspend a deliverer, who sees `reason`, and release their uncollected
+        bookings.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+        description: Repeating a request with the same key returns the object of the
+          first one.
+      - in: path
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - agent
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ActionReasonRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AgentAction'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /auth/login:
     post:
       operationId: authLoginCreate
@@ -281,6 +742,150 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/User'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /chat:
+    get:
+      operationId: chatList
+      description: The user's messages with support, newest first.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - chat
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedChatMessageList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: chatCreate
+      description: Send a text, a photo or both. Reopens a resolved thread.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+        description: Repeating a request with the same key returns the object of the
+          first one.
+      tags:
+      - chat
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewUserMessageRequest'
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/NewUserMessageRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChatMessage'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /chat/photos/{messageId}:
+    get:
+      operationId: chatPhotosRetrieve
+      description: The photo of a message, for the thread's user and for agents.
+      parameters:
+      - in: path
+        name: messageId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - chat
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /chat/read:
+    post:
+      operationId: chatReadCreate
+      description: Mark a message and the earlier ones as read. Agents share one read
+        mark.
+      tags:
+      - chat
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReadMarkRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /chat/thread:
+    get:
+      operationId: chatThreadRetrieve
+      description: The unread count, and the delivery that the open thread concerns.
+      parameters:
+      - in: query
+        name: deliveryId
+        schema:
+          type: string
+          format: uuid
+        description: Return this delivery instead of the attached one.
+      tags:
+      - chat
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChatThread'
           description: ''
         4XX:
           description: The request was refused.
@@ -675,6 +1280,40 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/PaginatedDelivererDeliveryList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /faq:
+    get:
+      operationId: faqList
+      description: The answers for the user's role. `search` ignores case and accents.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: search
+        schema:
+          type: string
+          default: ''
+          maxLength: 100
+      tags:
+      - faq
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedFaqEntryList'
           description: ''
         4XX:
           description: The request was refused.
@@ -1187,6 +1826,384 @@ paths:
                 $ref: '#/components/schemas/Error'
 components:
   schemas:
+    ActionReasonRequest:
+      type: object
+      properties:
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 500
+      required:
+      - reason
+    AgentAction:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - assign_thread
+          - unassign_thread
+          - resolve_thread
+          - unlock_handover
+          - complete_delivery
+          - fail_delivery
+          - release_booking
+          - cancel_delivery
+          - suspend_user
+          - reinstate_user
+          - adjust_wallet
+          type: string
+        agentName:
+          type: string
+        reason:
+          type: string
+        amountCents:
+          type: integer
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - agentName
+      - amountCents
+      - createdAt
+      - id
+      - reason
+      - type
+    AgentDelivery:
+      type: object
+      description: Omits the recipient's address, phone and handover code, which agents
+        never see.
+      properties:
+        id:
+          type: string
+          format: uuid
+        orderRef:
+          type: string
+        status:
+          enum:
+          - open
+          - booked
+          - ready
+          - collected
+          - delivered
+          - failed
+          - cancelled
+          - expired
+          type: string
+        storeName:
+          type: string
+        timeZone:
+          type: string
+        postalCode:
+          type: string
+        town:
+          type: string
+        windowStart:
+          type: string
+          format: date-time
+        windowEnd:
+          type: string
+          format: date-time
+        tipCents:
+          type: integer
+        deliverer:
+          allOf:
+          - $ref: '#/components/schemas/Person'
+          nullable: true
+        storeAddress:
+          type: string
+        storeTown:
+          type: string
+        recipientName:
+          type: string
+        bags:
+          type: integer
+        weightClass:
+          enum:
+          - light
+          - medium
+          - heavy
+          type: string
+        requiresAgeCheck:
+          type: boolean
+        retailerNotes:
+          type: string
+        isHandoverLocked:
+          type: boolean
+        events:
+          type: array
+          items:
+            $ref: '#/components/schemas/DeliveryEvent'
+          readOnly: true
+        allowedActions:
+          type: array
+          items:
+            enum:
+            - unlock
+            - complete
+            - fail
+            - release
+            - cancel
+            type: string
+          readOnly: true
+      required:
+      - allowedActions
+      - bags
+      - deliverer
+      - events
+      - id
+      - isHandoverLocked
+      - orderRef
+      - postalCode
+      - recipientName
+      - requiresAgeCheck
+      - retailerNotes
+      - status
+      - storeAddress
+      - storeName
+      - storeTown
+      - timeZone
+      - tipCents
+      - town
+      - weightClass
+      - windowEnd
+      - windowStart
+    AgentDeliverySummary:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        orderRef:
+          type: string
+        status:
+          enum:
+          - open
+          - booked
+          - ready
+          - collected
+          - delivered
+          - failed
+          - cancelled
+          - expired
+          type: string
+        storeName:
+          type: string
+        timeZone:
+          type: string
+        postalCode:
+          type: string
+        town:
+          type: string
+        windowStart:
+          type: string
+          format: date-time
+        windowEnd:
+          type: string
+          format: date-time
+        tipCents:
+          type: integer
+        deliverer:
+          allOf:
+          - $ref: '#/components/schemas/Person'
+          nullable: true
+      required:
+      - deliverer
+      - id
+      - orderRef
+      - postalCode
+      - status
+      - storeName
+      - timeZone
+      - tipCents
+      - town
+      - windowEnd
+      - windowStart
+    AgentThread:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        status:
+          enum:
+          - open
+          - resolved
+          type: string
+        isUrgent:
+          type: boolean
+          description: Open, and about a delivery that is under way.
+        unreadCount:
+          type: integer
+        user:
+          $ref: '#/components/schemas/AgentUserSummary'
+        assignee:
+          allOf:
+          - $ref: '#/components/schemas/Person'
+          nullable: true
+        delivery:
+          allOf:
+          - $ref: '#/components/schemas/ThreadDelivery'
+          nullable: true
+        lastMessage:
+          allOf:
+          - $ref: '#/components/schemas/ChatMessage'
+          nullable: true
+      required:
+      - assignee
+      - delivery
+      - id
+      - isUrgent
+      - lastMessage
+      - status
+      - unreadCount
+      - user
+    AgentTransaction:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - tip
+          - referral_bonus
+          - withdrawal
+          - adjustment
+          type: string
+        status:
+          enum:
+          - pending
+          - available
+          - paid
+          - failed
+          type: string
+        amountCents:
+          type: integer
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - amountCents
+      - createdAt
+      - id
+      - status
+      - type
+    AgentUser:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        firstName:
+          type: string
+        role:
+          enum:
+          - deliverer
+          - retailer_staff
+          - agent
+          - operator
+          type: string
+        status:
+          enum:
+          - pending_phone
+          - active
+          - suspended
+          - deleted
+          type: string
+        email:
+          type: string
+        phone:
+          type: string
+        storeName:
+          type: string
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+        suspensionReason:
+          type: string
+        balanceCents:
+          type: integer
+          readOnly: true
+        averageRating:
+          type: number
+          format: double
+          nullable: true
+          readOnly: true
+        lateCancellationCount:
+          type: integer
+        recentDeliveries:
+          type: array
+          items:
+            $ref: '#/components/schemas/AgentDeliverySummary'
+          readOnly: true
+        recentTransactions:
+          type: array
+          items:
+            $ref: '#/components/schemas/AgentTransaction'
+          readOnly: true
+        recentActions:
+          type: array
+          items:
+            $ref: '#/components/schemas/AgentAction'
+          readOnly: true
+      required:
+      - averageRating
+      - balanceCents
+      - createdAt
+      - email
+      - firstName
+      - id
+      - lateCancellationCount
+      - phone
+      - recentActions
+      - recentDeliveries
+      - recentTransactions
+      - role
+      - status
+      - storeName
+      - suspensionReason
+    AgentUserSummary:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        firstName:
+          type: string
+        role:
+          enum:
+          - deliverer
+          - retailer_staff
+          - agent
+          - operator
+          type: string
+        status:
+          enum:
+          - pending_phone
+          - active
+          - suspended
+          - deleted
+          type: string
+        email:
+          type: string
+        phone:
+          type: string
+        storeName:
+          type: string
+          nullable: true
+      required:
+      - email
+      - firstName
+      - id
+      - phone
+      - role
+      - status
+      - storeName
     BookRequest:
       type: object
       properties:
@@ -1233,6 +2250,77 @@ components:
       - resendsLeft
       - returnedAt
       - storeClosedReportedAt
+    ChatMessage:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        clientId:
+          type: string
+          description: The Idempotency-Key that it was sent with.
+        kind:
+          enum:
+          - user
+          - agent
+          - report
+          - resolution
+          type: string
+        authorId:
+          type: string
+          format: uuid
+          nullable: true
+        authorName:
+          type: string
+          nullable: true
+        text:
+          type: string
+          readOnly: true
+        photoUrl:
+          type: string
+          nullable: true
+          readOnly: true
+          description: Needs the Authorization header.
+        reason:
+          enum:
+          - recipient_absent
+          - damaged_goods
+          - store_closed
+          - handover_locked
+          - delivery_overdue
+          - null
+          type: string
+          nullable: true
+          readOnly: true
+        orderRef:
+          type: string
+          nullable: true
+        sentAt:
+          type: string
+          format: date-time
+      required:
+      - authorId
+      - authorName
+      - clientId
+      - id
+      - kind
+      - orderRef
+      - photoUrl
+      - reason
+      - sentAt
+      - text
+    ChatThread:
+      type: object
+      properties:
+        unreadCount:
+          type: integer
+        delivery:
+          allOf:
+          - $ref: '#/components/schemas/ThreadDelivery'
+          nullable: true
+      required:
+      - delivery
+      - unreadCount
     Coverage:
       type: object
       properties:
@@ -1350,6 +2438,24 @@ components:
       required:
       - lat
       - lon
+    DeliveryActionRequest:
+      type: object
+      properties:
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 500
+        action:
+          enum:
+          - unlock
+          - complete
+          - fail
+          - release
+          - cancel
+          type: string
+      required:
+      - action
+      - reason
     DeliveryDetail:
       type: object
       description: Holds no recipient details, so the app can store it.
@@ -1447,6 +2553,54 @@ components:
       - weightClass
       - windowEnd
       - windowStart
+    DeliveryEvent:
+      type: object
+      description: An entry of a delivery's timeline. The actor's fields are null
+        for a timed event.
+      properties:
+        type:
+          enum:
+          - published
+          - edited
+          - tip_raised
+          - booked
+          - released
+          - ready
+          - collected
+          - problem_reported
+          - handover_locked
+          - handover_unlocked
+          - delivered
+          - failed
+          - returned
+          - cancelled
+          - expired
+          - republished
+          type: string
+        actorRole:
+          enum:
+          - deliverer
+          - retailer_staff
+          - agent
+          - operator
+          - null
+          type: string
+          nullable: true
+        actorName:
+          type: string
+          nullable: true
+        reason:
+          type: string
+          maxLength: 500
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - actorName
+      - actorRole
+      - createdAt
+      - reason
+      - type
     DeliveryOffer:
       type: object
       properties:
@@ -1639,6 +2793,23 @@ components:
             type: array
             items:
               type: string
+    FaqEntry:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        question:
+          type: string
+        answer:
+          type: string
+        order:
+          type: integer
+      required:
+      - answer
+      - id
+      - order
+      - question
     HandoverRequest:
       type: object
       properties:
@@ -1686,6 +2857,20 @@ components:
       required:
       - email
       - password
+    LookupResult:
+      type: object
+      properties:
+        users:
+          type: array
+          items:
+            $ref: '#/components/schemas/AgentUserSummary'
+        deliveries:
+          type: array
+          items:
+            $ref: '#/components/schemas/AgentDeliverySummary'
+      required:
+      - deliveries
+      - users
     MapTown:
       type: object
       properties:
@@ -1704,6 +2889,42 @@ components:
       - lon
       - name
       - population
+    NewMessageRequest:
+      type: object
+      properties:
+        text:
+          type: string
+          default: ''
+          maxLength: 2000
+        photo:
+          type: string
+          format: binary
+          nullable: true
+          description: JPEG, PNG or WebP.
+    NewThreadRequest:
+      type: object
+      properties:
+        userId:
+          type: string
+          format: uuid
+      required:
+      - userId
+    NewUserMessageRequest:
+      type: object
+      properties:
+        text:
+          type: string
+          default: ''
+          maxLength: 2000
+        photo:
+          type: string
+          format: binary
+          nullable: true
+          description: JPEG, PNG or WebP.
+        deliveryId:
+          type: string
+          format: uuid
+          description: One of the user's deliveries, to attach to the thread.
     Notification:
       type: object
       properties:
@@ -1808,6 +3029,34 @@ components:
       - address
       - email
       - name
+    PaginatedAgentThreadList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/AgentThread'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedChatMessageList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChatMessage'
+        next:
+          type: string
+          format: uri
+          nullable: true
     PaginatedCoverageList:
       type: object
       required:
@@ -1846,6 +3095,20 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/DeliveryOffer'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedFaqEntryList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/FaqEntry'
         next:
           type: string
           format: uri
@@ -2007,6 +3270,17 @@ components:
           description: HH:mm in Europe/Paris.
         alertsEnabled:
           type: boolean
+    Person:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        firstName:
+          type: string
+      required:
+      - firstName
+      - id
     PhoneChangeRequest:
       type: object
       properties:
@@ -2104,6 +3378,15 @@ components:
       - routes
       - support
       - wallet
+    ReadMarkRequest:
+      type: object
+      properties:
+        messageId:
+          type: string
+          format: uuid
+          description: The latest message that was displayed.
+      required:
+      - messageId
     Recipient:
       type: object
       properties:
@@ -2148,6 +3431,13 @@ components:
           minLength: 1
           description: Replaces the phone given at sign-up.
           maxLength: 40
+    ResolutionRequest:
+      type: object
+      properties:
+        lastMessageId:
+          type: string
+          format: uuid
+          description: Refuses with `thread_changed` if a later message exists.
     Route:
       type: object
       properties:
@@ -2345,6 +3635,33 @@ components:
       - lon
       - name
       - timeZone
+    ThreadDelivery:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        orderRef:
+          type: string
+        storeName:
+          type: string
+        status:
+          enum:
+          - open
+          - booked
+          - ready
+          - collected
+          - delivered
+          - failed
+          - cancelled
+          - expired
+          type: string
+          readOnly: true
+      required:
+      - id
+      - orderRef
+      - status
+      - storeName
     TownSuggestion:
       type: object
       properties:

@@ -10,8 +10,8 @@ from django.core.files.storage import default_storage
 from django.db import transaction
 from django.db.models import QuerySet
 
-from cabas.accounts.models import LIVE_STATUSES, Role, User, UserStatus
 from cabas.accounts.locks import lock_user
+from cabas.accounts.models import LIVE_STATUSES, Role, User, UserStatus
 from cabas.core.errors import NotFoundError
 from cabas.core.live import AGENTS_GROUP, Topic, get_user_group, publish_change
 from cabas.core.rate_limits import RateLimit, consume_rate_limit

@@ -102,7 +102,9 @@ class AgentDeliverySerializer(AgentDeliverySummarySerializer):
     )
     def get_allowed_actions(self, delivery: Delivery) -> list[str]:
         return [
-            action for action, handler in HANDLERS.items() if can_apply(delivery, handler.event_type)
+            action
+            for action, handler in HANDLERS.items()
+            if can_apply(delivery, handler.event_type)
         ]
 
 
