@@ -47,6 +47,27 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /account/deletion-blockers:
+    get:
+      operationId: accountDeletionBlockersRetrieve
+      description: What `DELETE /account` would refuse at this moment.
+      tags:
+      - account
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeletionBlockers'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /account/email:
     post:
       operationId: accountEmailCreate
@@ -66,6 +87,28 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/User'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /account/export:
+    get:
+      operationId: accountExportRetrieve
+      description: A copy of the user's personal data, as one JSON document.
+      tags:
+      - account
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: object
+                additionalProperties: {}
           description: ''
         4XX:
           description: The request was refused.
@@ -2204,6 +2247,22 @@ components:
       - role
       - status
       - storeName
+    BlockingDelivery:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        orderRef:
+          type: string
+          maxLength: 40
+        storeName:
+          type: string
+      required:
+      - id
+      - orderRef
+      - storeName
     BookRequest:
       type: object
       properties:
@@ -2338,6 +2397,18 @@ components:
       - driverCount
       - windowEnd
       - windowStart
+    DeletionBlockers:
+      type: object
+      properties:
+        activeDeliveries:
+          type: array
+          items:
+            $ref: '#/components/schemas/BlockingDelivery'
+        balanceCents:
+          type: integer
+      required:
+      - activeDeliveries
+      - balanceCents
     DelivererDelivery:
       type: object
       description: Holds no recipient details, so the app can store it.
@@ -3226,7 +3297,7 @@ components:
         fuelCostCentsPerKm:
           type: integer
           maximum: 100
-          minimum: 0
+          minimum: 1
         language:
           enum:
           - en

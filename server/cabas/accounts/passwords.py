@@ -41,11 +41,8 @@ def check_current_password(*, user: User, password: str) -> None:
     reset_rate_limit(PASSWORD_CHECKS_PER_USER, str(user.id))
 
 
-@transaction.atomic
-def replace_password(*, user: User, new_password: str, kept_token: AuthToken | None = None) -> None:
-    """Set `new_password`, and revoke every code and every session but `kept_token`."""
-    user.set_password(new_password)
-    user.save(update_fields=["password"])
+def revoke_credentials(*, user: User, kept_token: AuthToken | None = None) -> None:
+    """Revoke every code, and every session but `kept_token`, for a change of password."""
     user.verification_codes.all().delete()
     revoke_user_tokens(user=user, kept_token=kept_token)
     reset_rate_limit(LOGINS_PER_EMAIL, user.email)
@@ -53,7 +50,7 @@ def replace_password(*, user: User, new_password: str, kept_token: AuthToken | N
 
 def change_password(*, auth_token: AuthToken, password: str, new_password: str) -> None:
     check_current_password(user=auth_token.user, password=password)
-    replace_password(user=auth_token.user, new_password=new_password, kept_token=auth_token)
+    _replace_password(auth_token.user, new_password, kept_token=auth_token)
 
 
 def request_password_reset(*, email: str) -> None:
@@ -79,5 +76,12 @@ def reset_password(*, email: str, code: str, new_password: str) -> User:
     with transaction.atomic():
         user = lock_user(user.id)
         redeem_code(stored_code)
-        replace_password(user=user, new_password=new_password)
+        _replace_password(user, new_password)
     return user
+
+
+@transaction.atomic
+def _replace_password(user: User, new_password: str, kept_token: AuthToken | None = None) -> None:
+    user.set_password(new_password)
+    user.save(update_fields=["password"])
+    revoke_credentials(user=user, kept_token=kept_token)

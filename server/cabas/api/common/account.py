@@ -2,6 +2,7 @@ from typing import cast
 
 from django.conf import settings
 from django.urls import path
+from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
 from rest_framework.request import Request
@@ -12,6 +13,7 @@ from cabas.accounts.passwords import change_password
 from cabas.accounts.phones import request_phone_change
 from cabas.accounts.services import change_email, update_profile
 from cabas.api.common.account_serializers import (
+    DeletionBlockersSerializer,
     EmailChangeSerializer,
     OperatorSerializer,
     PasswordChangeSerializer,
@@ -20,6 +22,8 @@ from cabas.api.common.account_serializers import (
     UserSerializer,
 )
 from cabas.api.views import AuthenticatedView, DelivererView, PublicView
+from cabas.privacy.export import export_user_data
+from cabas.privacy.selectors import get_deletion_blockers
 
 SIGNED_IN_STATUSES = (UserStatus.PENDING_PHONE, UserStatus.ACTIVE, UserStatus.SUSPENDED)
 
@@ -61,6 +65,20 @@ class PhoneView(DelivererView):
         return Response(status=status.HTTP_204_NO_CONTENT)
 
 
+class DeletionBlockersView(DelivererView):
+    @extend_schema(responses=DeletionBlockersSerializer)
+    def get(self, request: Request) -> Response:
+        """What `DELETE /account` would refuse at this moment."""
+        return Response(DeletionBlockersSerializer(get_deletion_blockers(user=self.user)).data)
+
+
+class ExportView(AuthenticatedView):
+    @extend_schema(responses=OpenApiTypes.OBJECT)
+    def get(self, request: Request) -> Response:
+        """A copy of the user's personal data, as one JSON document."""
+        return Response(export_user_data(user=self.user))
+
+
 class OperatorView(PublicView):
     @extend_schema(responses=OperatorSerializer)
     def get(self, request: Request) -> Response:
@@ -78,5 +96,7 @@ urlpatterns = [
     path("account/password", PasswordView.as_view()),
     path("account/email", EmailView.as_view()),
     path("account/phone", PhoneView.as_view()),
+    path("account/deletion-blockers", DeletionBlockersView.as_view()),
+    path("account/export", ExportView.as_view()),
     path("operator", OperatorView.as_view()),
 ]

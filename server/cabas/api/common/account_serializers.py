@@ -6,6 +6,8 @@ from rest_framework import serializers
 from cabas.accounts.models import MAX_FUEL_COST_CENTS_PER_KM, User
 from cabas.api.views import AuthenticatedView
 from cabas.core.fields import MobilePhoneField
+from cabas.deliveries.models import Delivery
+from cabas.privacy.selectors import DeletionBlockers
 
 
 class LowercaseEmailField(serializers.EmailField):
@@ -55,7 +57,9 @@ class ProfileSerializer(serializers.ModelSerializer[User]):
     class Meta:
         model = User
         fields = ("first_name", "vehicle_description", "fuel_cost_cents_per_km", "language")
-        extra_kwargs = {"fuel_cost_cents_per_km": {"max_value": MAX_FUEL_COST_CENTS_PER_KM}}
+        extra_kwargs = {
+            "fuel_cost_cents_per_km": {"min_value": 1, "max_value": MAX_FUEL_COST_CENTS_PER_KM}
+        }
 
 
 class PasswordChangeSerializer(serializers.Serializer[None]):
@@ -71,6 +75,24 @@ class EmailChangeSerializer(serializers.Serializer[None]):
 class PhoneChangeSerializer(serializers.Serializer[None]):
     phone = MobilePhoneField()
     password = PasswordField()
+
+
+class AccountDeletionSerializer(serializers.Serializer[None]):
+    password = PasswordField()
+    forfeit_balance = serializers.BooleanField(default=False)
+
+
+class BlockingDeliverySerializer(serializers.ModelSerializer[Delivery]):
+    store_name = serializers.CharField(source="store.name")
+
+    class Meta:
+        model = Delivery
+        fields = ("id", "order_ref", "store_name")
+
+
+class DeletionBlockersSerializer(serializers.Serializer[DeletionBlockers]):
+    active_deliveries = BlockingDeliverySerializer(many=True)
+    balance_cents = serializers.IntegerField()
 
 
 class OperatorSerializer(serializers.Serializer[dict[str, str]]):

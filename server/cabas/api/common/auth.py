@@ -1,7 +1,7 @@
 from typing import Any, cast
 
 from django.urls import path
-from django.utils.translation import get_language
+from django.utils.translation import get_language_from_request
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
 from rest_framework.request import Request
@@ -44,7 +44,8 @@ class SignUpView(CredentialsView):
     @extend_schema(request=SignUpSerializer, responses={201: SessionSerializer})
     def post(self, request: Request) -> Response:
         """Create a deliverer in `pending_phone`, and send a verification code by SMS."""
-        user = sign_up_deliverer(language=get_language(), **self.validate_body(SignUpSerializer))
+        body = self.validate_body(SignUpSerializer)
+        user = sign_up_deliverer(language=get_language_from_request(request), **body)
         return self.respond_with_session(user, status.HTTP_201_CREATED)
 
 
