@@ -24,7 +24,8 @@ export function NativeMap(props: MapViewProps): ReactElement {
   const { isDark } = useTheme();
   const colors = useMapColors();
   const bounds = getFocusBounds(props);
-  const edgePadding = getFocusPadding(props);
+  // The map adds its own `mapPadding`, which holds the insets.
+  const edgePadding = getFocusPadding({ ...props, insets: undefined });
   const mapRef = useRef<PlatformMap>(null);
   const regionRef = useRef(toRegion(bounds));
   const [isReady, setIsReady] = useState(false);
@@ -48,7 +49,7 @@ export function NativeMap(props: MapViewProps): ReactElement {
   }
 
   const onFocusChange = useEffectEvent(fitFocus);
-  const focusKey = JSON.stringify([bounds, edgePadding]);
+  const focusKey = JSON.stringify([bounds, edgePadding, insets]);
   useEffect(() => {
     if (isReady && hasSize) {
       onFocusChange();
@@ -68,7 +69,7 @@ export function NativeMap(props: MapViewProps): ReactElement {
         initialRegion={toRegion(bounds)}
         userInterfaceStyle={isDark ? 'dark' : 'light'}
         // Keeps the provider's attribution visible above whatever covers the map.
-        legalLabelInsets={{ top: 0, right: 0, left: 0, bottom: insets?.bottom ?? 0 }}
+        mapPadding={isReady ? { top: 0, right: 0, bottom: 0, left: 0, ...insets } : undefined}
         scrollEnabled={isInteractive}
         zoomEnabled={isInteractive}
         rotateEnabled={false}

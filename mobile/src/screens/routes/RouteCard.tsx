@@ -9,6 +9,7 @@ import { Card, IconButton, Pill, PressableScale, Text } from '../../components/u
 import { useDevice } from '../../context/DeviceContext';
 import { createStyles } from '../../context/ThemeContext';
 import type { Route } from '../../hooks/queries/routes';
+import { getResultCount, useDeliverySearch } from '../../hooks/queries/search';
 import { formatWeekday } from '../../utils/plainDates';
 
 import { DayCircle, WEEKDAYS } from './DayCircle';
@@ -26,13 +27,15 @@ export function RouteCard({ route }: { route: Route }): ReactElement {
     end: route.end.town,
     time: route.departTime,
   });
-  const matches = t('routes.matchCount', { count: route.matchCount });
+  // The same query as Home's view of this route, which therefore opens already loaded.
+  const { data: matches } = useDeliverySearch({ kind: 'route', routeId: route.id });
+  const matchLabel = matches ? t('routes.matchCount', getResultCount(matches)) : '';
   const dayNames = route.days.map((day) => formatWeekday(day, 'long'));
 
   return (
     <Card flush>
       <PressableScale
-        aria-label={[route.name, summary, ...dayNames, matches].join(', ')}
+        aria-label={[route.name, summary, ...dayNames, matchLabel].join(', ')}
         accessibilityHint={t('routes.showDeliveries')}
         onPress={() =>
           navigation.navigate('DelivererTabs', { screen: 'Home', params: { routeId: route.id } })
@@ -49,7 +52,7 @@ export function RouteCard({ route }: { route: Route }): ReactElement {
               <Text variant="cardTitle" style={styles.name}>
                 {route.name}
               </Text>
-              <Pill label={matches} tone={route.matchCount > 0 ? 'success' : 'neutral'} />
+              {matches && <Pill label={matchLabel} tone={matches.results.length > 0 ? 'success' : 'neutral'} />}
             </View>
             <Text variant="small" tone="secondary">
               {summary}

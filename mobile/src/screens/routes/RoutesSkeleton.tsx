@@ -8,7 +8,7 @@ import { ROUTE_PREVIEW_HEIGHT } from './RouteCard';
 
 export function RoutesSkeleton(): ReactElement {
   return (
-    <SkeletonGroup style={styles.group}>
+    <SkeletonGroup>
       <Skeleton width={130} height={19} />
       {['first', 'second'].map((key) => (
         <Card key={key} flush>
@@ -25,6 +25,5 @@ export function RoutesSkeleton(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  group: { gap: spacing.md },
   body: { gap: spacing.md, padding: spacing.lg },
 });

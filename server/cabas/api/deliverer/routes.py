@@ -1,4 +1,3 @@
-from typing import Any
 from uuid import UUID
 
 from django.urls import path
@@ -9,24 +8,14 @@ from rest_framework.response import Response
 from cabas.api.deliverer.routes_serializers import RouteInputSerializer, RouteSerializer
 from cabas.api.schema import IDEMPOTENCY_KEY_PARAMETER
 from cabas.api.views import DelivererView
-from cabas.routes.models import Route
 from cabas.routes.services import create_route, delete_route, update_route
-
-
-def serialize_routes(routes: list[Route]) -> list[dict[str, Any]]:
-    return [RouteSerializer(route).data for route in routes]
-
-
-def respond_with_route(route: Route, *, status: int = 200) -> Response:
-    [body] = serialize_routes([route])
-    return Response(body, status=status)
 
 
 class RouteListView(DelivererView):
     @extend_schema(operation_id="routes_list", responses=RouteSerializer(many=True))
     def get(self, request: Request) -> Response:
-        routes = list(self.user.routes.order_by("created_at", "id"))
-        return Response({"results": serialize_routes(routes), "next": None})
+        routes = self.user.routes.order_by("created_at", "id")
+        return self.respond_with_list(routes, RouteSerializer)
 
     @extend_schema(
         request=RouteInputSerializer,
@@ -38,23 +27,25 @@ class RouteListView(DelivererView):
         route = self.create_once(
             self.user.routes.all(), lambda: create_route(user=self.user, **fields)
         )
-        return respond_with_route(route, status=201)
+        return Response(RouteSerializer(route).data, status=201)
 
 
 class RouteDetailView(DelivererView):
     @extend_schema(responses=RouteSerializer)
     def get(self, request: Request, route_id: UUID) -> Response:
-        return respond_with_route(self.user.routes.get(id=route_id))
+        return Response(RouteSerializer(self.user.routes.get(id=route_id)).data)
 
     @extend_schema(request=RouteInputSerializer, responses=RouteSerializer)
     def put(self, request: Request, route_id: UUID) -> Response:
         fields = self.validate_body(RouteInputSerializer)
-        return respond_with_route(update_route(user=self.user, route_id=route_id, **fields))
+        route = update_route(user=self.user, route_id=route_id, **fields)
+        return Response(RouteSerializer(route).data)
 
     @extend_schema(request=RouteInputSerializer, responses=RouteSerializer)
     def patch(self, request: Request, route_id: UUID) -> Response:
         fields = self.validate_body(RouteInputSerializer, partial=True)
-        return respond_with_route(update_route(user=self.user, route_id=route_id, **fields))
+        route = update_route(user=self.user, route_id=route_id, **fields)
+        return Response(RouteSerializer(route).data)
 
     @extend_schema(request=None, responses={204: None})
     def delete(self, request: Request, route_id: UUID) -> Response:
