@@ -2,9 +2,10 @@ import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 
-import { NativeMap } from './NativeMap';
 import { SchematicMap } from '../components/map/SchematicMap';
 import type { MapViewProps } from '../components/map/types';
+
+import { NativeMap } from './NativeMap';
 
 /** Google Maps crashes on Android without an API key, so it must never mount there. */
 function isNativeMapAvailable(): boolean {

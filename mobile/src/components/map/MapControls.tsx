@@ -5,13 +5,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { Box } from './layout';
-import type { MapInsets } from './types';
 import { MARKER_SHADOW } from '../../constants/mapColors';
 import { MIN_TARGET_SIZE, spacing } from '../../constants/theme';
 import { createStyles } from '../../context/ThemeContext';
 import { Icon } from '../ui/Icon';
 import { PressableScale } from '../ui/PressableScale';
+
+import type { Box } from './layout';
+import type { MapInsets } from './types';
 
 type MapControlsProps = {
   insets?: Partial<MapInsets>;

@@ -5,13 +5,14 @@ import Store from 'lucide-react-native/icons/store';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { getMarkerFrame } from './markerFrame';
-import type { MapMarker } from './types';
-import { useMapColors } from './useMapColors';
 import { MARKER_SHADOW } from '../../constants/mapColors';
 import { createStyles, useTheme } from '../../context/ThemeContext';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
+
+import { getMarkerFrame } from './markerFrame';
+import type { MapMarker } from './types';
+import { useMapColors } from './useMapColors';
 
 const BADGES = {
   store: { icon: Store, tone: 'primary' },

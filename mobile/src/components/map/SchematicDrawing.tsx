@@ -1,12 +1,13 @@
 import { useMemo, type ReactElement } from 'react';
 import Svg, { Circle, G, Path, Polyline } from 'react-native-svg';
 
+import type { MapTown } from '../../hooks/queries/towns';
+
 import { APPROXIMATE_AREA_RADIUS_KM } from './bounds';
 import { convertKmToPoints, projectPosition, type Camera, type Size } from './camera';
 import { buildLand, LAND_UNITS_PER_DEGREE } from './land';
 import type { MapLine, MapMarker } from './types';
 import { useMapColors } from './useMapColors';
-import type { MapTown } from '../../hooks/queries/towns';
 
 type SchematicDrawingProps = {
   camera: Camera;

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Size } from './camera';
 import { SchematicScene } from './SchematicScene';
+import type { Size } from './camera';
 import type { MapViewProps } from './types';
 import { useMapColors } from './useMapColors';
 

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { PlacedMarker } from './layout';
-import { getMarkerZIndex } from './markerFrame';
-import { MarkerView } from './MarkerView';
 import { MARKER_SHADOW } from '../../constants/mapColors';
 import { createStyles } from '../../context/ThemeContext';
 import { PressableScale } from '../ui/PressableScale';
+
+import { MarkerView } from './MarkerView';
+import type { PlacedMarker } from './layout';
+import { getMarkerZIndex } from './markerFrame';
 
 type SchematicMarkerProps = PlacedMarker & { onPress?: (markerId: string) => void };
 

@@ -2,6 +2,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
+import { useMapTowns } from '../../hooks/queries/towns';
+
+import { getControlsBox, MapControls } from './MapControls';
+import { SchematicDrawing } from './SchematicDrawing';
+import { SchematicMarker } from './SchematicMarker';
+import { TownLabel } from './TownLabel';
 import { getFocusBounds, getFocusPadding } from './bounds';
 import {
   fitCamera,
@@ -13,13 +19,8 @@ import {
   type Size,
 } from './camera';
 import { placeLabels, placeMarkers, sampleLine, type Box } from './layout';
-import { getControlsBox, MapControls } from './MapControls';
-import { SchematicDrawing } from './SchematicDrawing';
-import { SchematicMarker } from './SchematicMarker';
-import { TownLabel } from './TownLabel';
 import type { MapInsets, MapViewProps } from './types';
 import { useCamera } from './useCamera';
-import { useMapTowns } from '../../hooks/queries/towns';
 
 const VIEWPORT_MARGIN = 6;
 

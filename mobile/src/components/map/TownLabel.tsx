@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { Text } from '../ui/Text';
+
 import type { PlacedLabel } from './layout';
 import { useMapColors } from './useMapColors';
-import { Text } from '../ui/Text';
 
 /** The box's width is an estimate, so the text may spill this far on each side. */
 const WIDTH_TOLERANCE = 16;

@@ -1,8 +1,9 @@
 import { Delaunay } from 'd3-delaunay';
 
-import { toMercator, type Point } from './camera';
 import type { LandTone } from '../../constants/mapColors';
 import type { MapTown } from '../../hooks/queries/towns';
+
+import { toMercator, type Point } from './camera';
 
 export type Land = {
   /** The Mercator coordinates of the paths' (0, 0). */

@@ -1,8 +1,9 @@
+import type { MapTown } from '../../hooks/queries/towns';
+
 import { projectPosition, type Camera, type Point } from './camera';
 import { CITY_POPULATION } from './land';
 import { getMarkerFrame, getMarkerZIndex } from './markerFrame';
 import type { MapMarker } from './types';
-import type { MapTown } from '../../hooks/queries/towns';
 
 export type Box = { left: number; top: number; width: number; height: number };
 

@@ -1,5 +1,6 @@
-import type { MapMarker } from './types';
 import { MIN_TARGET_SIZE } from '../../constants/theme';
+
+import type { MapMarker } from './types';
 
 /** A marker's size, and the fraction of its height at which its position lies. */
 export type MarkerFrame = { width: number; height: number; anchorY: number };

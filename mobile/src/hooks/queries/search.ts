@@ -25,7 +25,13 @@ export function useDeliverySearch(
 ): DeliverySearch {
   const queryClient = useQueryClient();
   // The phone's coordinates are not in the key, so the cached list outlives a move while offline.
-  const queryKey = ['deliveries', 'search', scope?.kind === 'position' ? 'position' : scope, sort, time];
+  const queryKey = [
+    'deliveries',
+    'search',
+    scope?.kind === 'position' ? 'position' : scope,
+    sort,
+    time,
+  ];
   const search = usePagedQuery({
     queryKey,
     queryFn: ({ signal }) =>

@@ -7,11 +7,7 @@ import { buildRouteShapes } from '../../components/map/routeShapes';
 import type { MapMarker } from '../../components/map/types';
 import { useDevice } from '../../context/DeviceContext';
 import type { Route } from '../../hooks/queries/routes';
-import {
-  SEARCH_RADIUS_KM,
-  type DeliveryOffer,
-  type SearchScope,
-} from '../../hooks/queries/search';
+import { SEARCH_RADIUS_KM, type DeliveryOffer, type SearchScope } from '../../hooks/queries/search';
 import { formatMoney } from '../../utils/money';
 
 import { listBestTipsByStore } from './offers';
@@ -38,16 +34,14 @@ export function OfferMap({
   const origin = scope?.kind === 'route' ? null : scope;
   const { markers, lines } = buildRouteShapes(route ?? {});
   if (origin) markers.push({ id: 'origin', kind: 'currentPosition', position: origin });
-  const tips = listBestTipsByStore(deliveries).map(
-    ({ store, tipCents }): MapMarker => ({
-      id: store.id,
-      kind: 'tip',
-      position: store,
-      label: formatMoney(tipCents),
-      accessibilityLabel: t('home.map.tip', { store: store.name, tip: formatMoney(tipCents) }),
-      isSelected: store.id === selectedStoreId,
-    }),
-  );
+  const tips = listBestTipsByStore(deliveries).map(({ store, tipCents }): MapMarker => ({
+    id: store.id,
+    kind: 'tip',
+    position: store,
+    label: formatMoney(tipCents),
+    accessibilityLabel: t('home.map.tip', { store: store.name, tip: formatMoney(tipCents) }),
+    isSelected: store.id === selectedStoreId,
+  }));
 
   return (
     <MapView

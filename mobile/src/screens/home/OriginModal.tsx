@@ -24,7 +24,9 @@ export function OriginModal({ control, onClose }: OriginModalProps): ReactElemen
           control={{
             ...control,
             async selectPosition() {
-              if (await control.selectPosition()) onClose();
+              const hasPosition = await control.selectPosition();
+              if (hasPosition) onClose();
+              return hasPosition;
             },
             selectTown(town) {
               control.selectTown(town);

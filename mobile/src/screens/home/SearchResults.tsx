@@ -104,7 +104,7 @@ export function SearchResults({
           onSortSelect={(sort) => onFiltersChange({ ...filters, sort })}
         />
         <OfferList
-          orderKey={`${searchKey} ${pressedStoreId}`}
+          key={`${searchKey} ${pressedStoreId}`}
           search={search}
           scope={scope}
           deliveries={deliveries}

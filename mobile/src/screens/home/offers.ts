@@ -19,10 +19,7 @@ export function listBestTipsByStore(deliveries: DeliveryOffer[]): DeliveryOffer[
   return [...bestByStore.values()];
 }
 
-export function moveStoreFirst(
-  deliveries: DeliveryOffer[],
-  storeId: string,
-): DeliveryOffer[] {
+export function moveStoreFirst(deliveries: DeliveryOffer[], storeId: string): DeliveryOffer[] {
   return [
     ...deliveries.filter(({ store }) => store.id === storeId),
     ...deliveries.filter(({ store }) => store.id !== storeId),

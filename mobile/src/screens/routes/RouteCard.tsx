@@ -52,7 +52,12 @@ export function RouteCard({ route }: { route: Route }): ReactElement {
               <Text variant="cardTitle" style={styles.name}>
                 {route.name}
               </Text>
-              {matches && <Pill label={matchLabel} tone={matches.results.length > 0 ? 'success' : 'neutral'} />}
+              {matches && (
+                <Pill
+                  label={matchLabel}
+                  tone={matches.results.length > 0 ? 'success' : 'neutral'}
+                />
+              )}
             </View>
             <Text variant="small" tone="secondary">
               {summary}

@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Notice } from '../../components/ui';
+import { spacing } from '../../constants/theme';
+import { useUser } from '../../context/SessionContext';
+
+/** What comes before the search results: a suspension, and the deliveries in progress. */
+export function HomeNotices(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { status, suspensionReason } = useUser();
+
+  return (
+    <>
+      {status === 'suspended' && (
+        <Notice
+          tone="warning"
+          title={t('home.suspended.title')}
+          message={t('home.suspended.message', { reason: suspensionReason })}
+          action={{ label: t('home.suspended.action'), onPress: () => navigation.navigate('Chat') }}
+          style={styles.item}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ item: { marginBottom: spacing.md } });
