@@ -12,7 +12,7 @@ const OUTPUT_DIRECTORY = path.join(MOBILE_DIRECTORY, 'dist');
 const PRODUCTION_ENTRY = '/mobile/index.ts';
 const DEVELOPMENT_SOURCE = /^\/(dev|e2e|mobile\/test|node_modules\/cabas-preview)\//;
 
-function exportBundles(): void {
+function exportBundles(...extraArguments: string[]): void {
   // The Hermes compiler has no Linux Arm build; the minified JavaScript is measured there instead.
   const hasHermesCompiler = process.platform !== 'linux' || process.arch === 'x64';
   execFileSync(
@@ -20,7 +20,7 @@ function exportBundles(): void {
     [
       'export',
       ...PLATFORMS.flatMap((platform) => ['--platform', platform]),
-      '--source-maps',
+      ...extraArguments,
       ...(hasHermesCompiler ? [] : ['--no-bytecode']),
     ],
     {
@@ -31,23 +31,30 @@ function exportBundles(): void {
   );
 }
 
-function checkBundle(platform: string): void {
+function getBundlePath(platform: string): string {
   const metadata = JSON.parse(readFileSync(path.join(OUTPUT_DIRECTORY, 'metadata.json'), 'utf8'));
-  const bundlePath = path.join(OUTPUT_DIRECTORY, metadata.fileMetadata[platform].bundle);
-  const { size } = statSync(bundlePath);
-  const sources: string[] = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8')).sources;
-  console.log(`${platform}: ${(size / 1e6).toFixed(2)} MB, ${sources.length} modules`);
+  return path.join(OUTPUT_DIRECTORY, metadata.fileMetadata[platform].bundle);
+}
 
+function checkSize(platform: string): void {
+  const { size } = statSync(getBundlePath(platform));
+  console.log(`${platform}: ${(size / 1e6).toFixed(2)} MB`);
   assert.ok(size < MAX_BUNDLE_BYTES, `The ${platform} bundle exceeds ${MAX_BUNDLE_BYTES} bytes.`);
+}
+
+function checkSources(platform: string): void {
+  const sourceMap = readFileSync(`${getBundlePath(platform)}.map`, 'utf8');
+  const sources: string[] = JSON.parse(sourceMap).sources;
   assert.ok(
     sources.includes(PRODUCTION_ENTRY),
     `The ${platform} bundle lacks ${PRODUCTION_ENTRY}.`,
   );
-  assert.deepEqual(
-    sources.filter((source) => DEVELOPMENT_SOURCE.test(source)),
-    [],
-  );
+  const developmentSources = sources.filter((source) => DEVELOPMENT_SOURCE.test(source));
+  assert.deepEqual(developmentSources, []);
 }
 
+// A source map takes the debug information out of a bundle, so the size is measured without one.
 exportBundles();
-PLATFORMS.forEach(checkBundle);
+PLATFORMS.forEach(checkSize);
+exportBundles('--source-maps');
+PLATFORMS.forEach(checkSources);

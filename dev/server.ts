@@ -34,8 +34,7 @@ export function createServerCommands(
       name: 'jobs',
       command: `${PYTHON} -m celery --quiet --app config worker --beat --pool solo --without-gossip --without-mingle --without-heartbeat`,
       cwd: SERVER_DIRECTORY,
-      // C_FORCE_ROOT silences Celery's warning in containers, where the user is root.
-      env: { ...env, C_FORCE_ROOT: '1', CELERY_SKIP_CHECKS: '1' },
+      env: { ...env, CELERY_SKIP_CHECKS: '1' },
     },
   ];
 }

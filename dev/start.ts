@@ -57,7 +57,7 @@ async function runServices(): Promise<void> {
   const { result } = concurrently(COMMANDS, {
     prefixColors: ['auto'],
     padPrefix: true,
-    killOthersOn: ['failure', 'success'],
+    killOthersOn: ['failure'],
   });
   void Promise.all(DEV_PORTS.map(waitForPort)).then(() =>
     printSummary({
