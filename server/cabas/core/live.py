@@ -1,5 +1,6 @@
 """Live events. Each tells open apps which topics to refetch, so a lost event loses no data."""
 
+import threading
 from enum import StrEnum
 from uuid import UUID
 
@@ -24,6 +25,14 @@ class Topic(StrEnum):
     WALLET = "wallet"
 
 
+class PendingEvents(threading.local):
+    def __init__(self) -> None:
+        self.topics_by_group: dict[str, set[Topic]] = {}
+
+
+_pending = PendingEvents()
+
+
 def get_user_group(user_id: UUID) -> str:
     return f"user.{user_id}"
 
@@ -33,11 +42,23 @@ def get_store_group(store_id: UUID) -> str:
 
 
 def publish_change(group: str, *topics: Topic) -> None:
-    """Send `topics` to `group` after the current transaction commits. A failure is only logged."""
+    """Send `topics` to `group` after the current transaction commits. A failure is only logged.
 
-    def send_event() -> None:
-        if channel_layer := get_channel_layer():
-            event = {"type": "topics.changed", "topics": [topic.value for topic in topics]}
-            async_to_sync(channel_layer.group_send)(group, event)
+    The events of one transaction are merged, because each send opens a connection to Redis. After
+    a rollback they go out with the next commit, which only causes a needless refetch.
+    """
+    _pending.topics_by_group.setdefault(group, set()).update(topics)
+    transaction.on_commit(_flush_events, robust=True)
 
-    transaction.on_commit(send_event, robust=True)
+
+def _flush_events() -> None:
+    topics_by_group, _pending.topics_by_group = _pending.topics_by_group, {}
+    if topics_by_group:
+        async_to_sync(_send_events)(topics_by_group)
+
+
+async def _send_events(topics_by_group: dict[str, set[Topic]]) -> None:
+    if channel_layer := get_channel_layer():
+        for group, topics in topics_by_group.items():
+            event = {"type": "topics.changed", "topics": sorted(topic.value for topic in topics)}
+            await channel_layer.group_send(group, event)

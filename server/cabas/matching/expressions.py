@@ -1,11 +1,11 @@
 """Query expressions that let PostgreSQL filter and sort by the model of `cabas.geography`."""
 
-from collections.abc import Sequence
-from datetime import datetime
+from datetime import datetime, timedelta
+from itertools import pairwise
 from math import asin, cos, degrees, pi, radians, sin
 from typing import Any
 
-from django.db.models import BooleanField, F, FloatField, Func, Q
+from django.db.models import BooleanField, FloatField, Func, Q
 
 from cabas.geography.distance import EARTH_RADIUS_KM, ROAD_FACTOR, Point
 from cabas.matching.rules import DEPARTURE_TOLERANCE, MAX_DETOUR_KM
@@ -17,55 +17,55 @@ MAX_EXTRA_GREAT_CIRCLE_KM = (MAX_DETOUR_KM + 0.001) / ROAD_FACTOR
 Position = Point | str
 
 
-class GreatCircleKm(Func):
-    """`measure_great_circle_km` in SQL.
+class PathKm(Func):
+    """The sum of `measure_great_circle_km` over the legs of a path, in SQL.
 
     It is one node because compiling the equivalent tree of Sin, Cos and Power nodes takes longer
     than running the query.
     """
 
     output_field = FloatField()
-    formula = (
-        "2 * {radius} * asin(sqrt(least(1, "
-        "sin(radians({b_lat} - {a_lat}) / 2) ^ 2 + cos(radians({a_lat})) * cos(radians({b_lat}))"
-        " * sin(radians({b_lon} - {a_lon}) / 2) ^ 2)))"
+    leg_angle = (
+        "2 * asin(sqrt(least(1, sin(radians({b.lat} - {a.lat}) / 2) ^ 2"
+        " + cos(radians({a.lat})) * cos(radians({b.lat}))"
+        " * sin(radians({b.lon} - {a.lon}) / 2) ^ 2)))"
     )
 
-    def __init__(self, a: Position, b: Position) -> None:
-        super().__init__(*_get_coordinates(a), *_get_coordinates(b))
+    def __init__(self, *positions: Position) -> None:
+        self.positions = positions
+        prefixes = [position for position in positions if isinstance(position, str)]
+        super().__init__(*(prefix + axis for prefix in prefixes for axis in Point._fields))
 
-    def as_sql(self, compiler: Any, connection: Any, *args: Any, **kwargs: Any) -> Any:
-        a_lat, a_lon, b_lat, b_lon = (
-            connection.ops.compose_sql(*compiler.compile(argument))
-            for argument in self.get_source_expressions()
-        )
-        sql = self.formula.format(
-            radius=EARTH_RADIUS_KM, a_lat=a_lat, a_lon=a_lon, b_lat=b_lat, b_lon=b_lon
-        )
-        return f"({sql})", ()
-
-
-def _get_coordinates(position: Position) -> tuple[Any, Any]:
-    if isinstance(position, str):
-        return F(f"{position}lat"), F(f"{position}lon")
-    return position
+    def as_sql(self, compiler: Any, *args: Any, **kwargs: Any) -> Any:
+        columns = (compiler.compile(column)[0] for column in self.get_source_expressions())
+        points = [
+            Point(next(columns), next(columns))
+            if isinstance(position, str)
+            else Point(float(position.lat), float(position.lon))
+            for position in self.positions
+        ]
+        angle = " + ".join(self.leg_angle.format(a=a, b=b) for a, b in pairwise(points))
+        return f"({EARTH_RADIUS_KM} * ({angle}))", ()
 
 
 class WindowSuitsDeparture(Func):
-    """Whether a delivery's window, widened by DEPARTURE_TOLERANCE, contains one of `departures`."""
+    """Whether a delivery's window, widened by DEPARTURE_TOLERANCE, contains one of `departures`.
+
+    `width_bucket` counts, by binary search, the sorted `departures` up to a time. The window
+    contains one when that count is larger at its end than just before its start.
+    """
 
     output_field = BooleanField()
-    template = "tstzrange(%(expressions)s, '[]') @> ANY(%%s::timestamptz[])"
 
-    def __init__(self, departures: Sequence[datetime]) -> None:
-        super().__init__(
-            F("window_start") - DEPARTURE_TOLERANCE, F("window_end") + DEPARTURE_TOLERANCE
-        )
-        self.departures = list(departures)
+    def __init__(self, departures: list[datetime]) -> None:
+        super().__init__("window_start", "window_end")
+        self.departures = departures
 
-    def as_sql(self, *args: Any, **kwargs: Any) -> Any:
-        sql, params = super().as_sql(*args, **kwargs)
-        return sql, (*params, self.departures)
+    def as_sql(self, compiler: Any, *args: Any, **kwargs: Any) -> Any:
+        start, end = (compiler.compile(column)[0] for column in self.get_source_expressions())
+        sql = f"width_bucket({start} - %s, %s) < width_bucket({end} + %s, %s)"
+        start_margin = DEPARTURE_TOLERANCE + timedelta.resolution
+        return sql, (start_margin, self.departures, DEPARTURE_TOLERANCE, self.departures)
 
 
 def build_bounding_box(centre: Point, radius_km: float, prefix: str = "") -> Q:

@@ -7,19 +7,14 @@ from django.db.models.functions import Abs
 from django.db.models.lookups import LessThanOrEqual
 
 from cabas.accounts.models import UserStatus
-from cabas.geography.distance import KM_PER_LATITUDE_DEGREE, Point, measure_great_circle_km
-from cabas.matching.expressions import MAX_EXTRA_GREAT_CIRCLE_KM, GreatCircleKm
+from cabas.geography.distance import KM_PER_LATITUDE_DEGREE, Point
+from cabas.matching.expressions import MAX_EXTRA_GREAT_CIRCLE_KM, PathKm
 from cabas.routes.models import Route
 
 
 def filter_passing_routes(*, pickup: Point, drop_off: Point) -> QuerySet[Route]:
     """Return the routes of active drivers whose detour is within the limit in km."""
-    extra_km = (
-        GreatCircleKm("start_", pickup)
-        + measure_great_circle_km(pickup, drop_off)
-        + GreatCircleKm(drop_off, "end_")
-        - GreatCircleKm("start_", "end_")
-    )
+    extra_km = PathKm("start_", pickup, drop_off, "end_") - PathKm("start_", "end_")
     return Route.objects.filter(
         _build_latitude_prefilter(pickup),
         LessThanOrEqual(extra_km, MAX_EXTRA_GREAT_CIRCLE_KM),

@@ -6,6 +6,7 @@ from uuid import UUID
 from cabas.accounts.models import User
 from cabas.deliveries.models import Delivery
 from cabas.geography.travel import Estimate, estimate_detour
+from cabas.matching.listings import Listing
 from cabas.routes.models import Route
 from cabas.routes.schedule import list_departures
 
@@ -14,7 +15,7 @@ MAX_DETOUR_MINUTES = 15
 DEPARTURE_TOLERANCE = timedelta(hours=2)
 
 
-def estimate_route_detour(*, route: Route, delivery: Delivery) -> Estimate:
+def estimate_route_detour(*, route: Route, delivery: Delivery | Listing) -> Estimate:
     return estimate_detour(
         route.start, delivery.store.position, delivery.approximate_position, route.end
     )
@@ -29,7 +30,7 @@ def widen_window(window_start: datetime, window_end: datetime) -> tuple[datetime
     return window_start - DEPARTURE_TOLERANCE, window_end + DEPARTURE_TOLERANCE
 
 
-def is_on_route(*, route: Route, delivery: Delivery) -> bool:
+def is_on_route(*, route: Route, delivery: Delivery | Listing) -> bool:
     earliest, latest = widen_window(delivery.window_start, delivery.window_end)
     departures = list_departures(
         days=route.days, depart_time=route.depart_time, start=earliest, end=latest

@@ -1,9 +1,10 @@
-from datetime import datetime
+from datetime import datetime, tzinfo
 from typing import Any
 from uuid import UUID
 
 from django.core import signing
 from django.urls import path
+from django.utils import timezone
 from drf_spectacular.utils import extend_schema
 from rest_framework import serializers
 from rest_framework.request import Request
@@ -16,6 +17,8 @@ from cabas.core.fields import FiniteFloatField, LatitudeField, LongitudeField
 from cabas.geography.distance import Point
 from cabas.geography.locations import locate_postal_code
 from cabas.matching.errors import SearchOriginRequiredError
+from cabas.matching.listings import Listing
+from cabas.matching.offers import Offer
 from cabas.matching.search import (
     Cursor,
     SearchOptions,
@@ -71,6 +74,24 @@ class DeliveryOfferSerializer(DeliverySummarySerializer):
     offer = OfferSerializer()
 
 
+def serialize_offer(listing: Listing, offer: Offer, time_zone: tzinfo) -> dict[str, Any]:
+    """Build what `DeliveryOfferSerializer` describes, without its per-field overhead."""
+    return {
+        "id": str(listing.id),
+        "status": listing.status,
+        "store": {**listing.store._asdict(), "id": str(listing.store.id)},
+        "postal_code": listing.postal_code,
+        "town": listing.town,
+        "window_start": listing.window_start.astimezone(time_zone).isoformat(),
+        "window_end": listing.window_end.astimezone(time_zone).isoformat(),
+        "bags": listing.bags,
+        "weight_class": listing.weight_class,
+        "tip_cents": listing.tip_cents,
+        "requires_age_check": listing.requires_age_check,
+        "offer": offer._asdict(),
+    }
+
+
 class DeliverySearchView(DelivererView):
     """Bookable deliveries along `routeId`, or around `lat` and `lon` or `postalCode`."""
 
@@ -90,9 +111,8 @@ class DeliverySearchView(DelivererView):
             page = search_nearby(
                 user=self.user, origin=get_origin(query), radius_km=query["radius"], options=options
             )
-        for delivery, offer in page.offers:
-            delivery.offer = offer  # type: ignore[attr-defined]
-        results = DeliveryOfferSerializer([row for row, _ in page.offers], many=True).data
+        time_zone = timezone.get_current_timezone()
+        results = [serialize_offer(listing, offer, time_zone) for listing, offer in page.offers]
         return Response({"results": results, "next": self.build_next_url(page.next_cursor)})
 
     def build_next_url(self, cursor: Cursor | None) -> str | None:
