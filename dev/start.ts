@@ -1,6 +1,7 @@
 // `npm run dev`: prepares the development database, then runs the server and both Expo projects.
-import { concurrently, type ConcurrentlyCommandInput } from 'concurrently';
 import { spawnSync } from 'node:child_process';
+
+import { concurrently, type ConcurrentlyCommandInput } from 'concurrently';
 
 import {
   EXPO_ENVIRONMENT,

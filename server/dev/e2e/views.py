@@ -1,7 +1,7 @@
 """Creates the state that the public API cannot. The callers are in e2e/support."""
 
 from functools import cache
-from typing import Any
+from typing import Any, cast
 from uuid import UUID
 
 from cabas.accounts.phones import hash_phone
@@ -24,6 +24,10 @@ def _hash_password(password: str) -> str:
     return make_password(password)
 
 
+def _get_fields(request: Request) -> dict[str, Any]:
+    return cast(dict[str, Any], request.data)
+
+
 def _serialize_town(town: Town) -> dict[str, Any]:
     return {"postal_code": town.postal_codes[0], "town": town.name, **town.centre._asdict()}
 
@@ -41,12 +45,12 @@ class AreasView(PublicView):
 
 class StoresView(PublicView):
     def post(self, request: Request) -> Response:
-        return Response({"id": str(Store.objects.create(**request.data).id)})
+        return Response({"id": str(Store.objects.create(**_get_fields(request)).id)})
 
 
 class UsersView(PublicView):
     def post(self, request: Request) -> Response:
-        fields = {"status": UserStatus.ACTIVE, **request.data}
+        fields = {"status": UserStatus.ACTIVE, **_get_fields(request)}
         store_id = fields.pop("store_id", None)
         fields["password"] = _hash_password(fields["password"])
         user = User.objects.create(**fields)
@@ -65,9 +69,7 @@ class UsersView(PublicView):
 
 class DeliveryWindowView(PublicView):
     def put(self, request: Request, delivery_id: UUID) -> Response:
-        Delivery.objects.filter(id=delivery_id).update(
-            window_start=request.data["window_start"], window_end=request.data["window_end"]
-        )
+        Delivery.objects.filter(id=delivery_id).update(**_get_fields(request))
         return Response(status=204)
 
 
