@@ -8,11 +8,11 @@ import { DeviceContext } from '../src/context/DeviceContext';
 import { InterfaceProviders } from '../src/context/InterfaceProviders';
 import { LiveContext } from '../src/context/LiveContext';
 import { type Session, SessionProvider, useSession } from '../src/context/SessionContext';
-import { createQueryClient } from '../src/services/queryClient';
 import type { User } from '../src/services/sessionStorage';
 
 import { createFakeDevice, type FakeDevice } from './fakeDevice';
 import { mockApi } from './mockApi';
+import { createTestQueryClient } from './queryClient';
 import { buildUser } from './users';
 
 export const TEST_TOKEN = 'test-token';
@@ -39,17 +39,6 @@ const Stack = createNativeStackNavigator();
 
 function PreviousScreen(): null {
   return null;
-}
-
-function createTestQueryClient(): QueryClient {
-  const queryClient = createQueryClient();
-  const { queries, mutations } = queryClient.getDefaultOptions();
-  // A finite `gcTime` starts timers that keep Jest's process alive.
-  queryClient.setDefaultOptions({
-    queries: { ...queries, gcTime: Infinity },
-    mutations: { ...mutations, gcTime: Infinity },
-  });
-  return queryClient;
 }
 
 /** Renders `Screen` on a stack, inside the app's providers. Other screens are not mounted. */

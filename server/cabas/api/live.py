@@ -2,7 +2,7 @@
 
 import asyncio
 import json
-from typing import Any
+from typing import Any, cast
 
 from channels.db import database_sync_to_async
 from channels.generic.websocket import AsyncJsonWebsocketConsumer
@@ -96,4 +96,5 @@ class LiveConsumer(AsyncJsonWebsocketConsumer):
             await self.close(CLOSE_UNAUTHENTICATED)
 
 
-websocket_urlpatterns = [path("live", LiveConsumer.as_asgi())]
+# The stubs of `path` accept only HTTP views.
+websocket_urlpatterns = [path("live", cast(Any, LiveConsumer.as_asgi()))]

@@ -47,12 +47,8 @@ def mark_notification_read(*, user: User, notification_id: UUID) -> Notification
     return notification
 
 
-def mark_notifications_read(*, user: User, kind: NotificationKind | None = None) -> None:
-    """Mark all of the notifications of `user` as read, or only those of `kind`."""
-    unread_notifications = Notification.objects.filter(user=user, read_at=None)
-    if kind:
-        unread_notifications = unread_notifications.filter(kind=kind)
-    if unread_notifications.update(read_at=timezone.now()):
+def mark_all_notifications_read(*, user: User) -> None:
+    if Notification.objects.filter(user=user, read_at=None).update(read_at=timezone.now()):
         publish_change(get_user_group(user.id), Topic.NOTIFICATIONS)
 
 

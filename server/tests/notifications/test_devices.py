@@ -57,7 +57,9 @@ def test_register_returns_422_for_unknown_platform(deliverer_client):
 def test_register_stores_one_device_under_parallel_requests(deliverer):
     clients = [build_client(deliverer) for _ in range(5)]
 
-    responses = run_concurrently([lambda client=client: register_device(client) for client in clients])
+    responses = run_concurrently(
+        [lambda client=client: register_device(client) for client in clients]
+    )
 
     assert {response.status_code for response in responses} == {204}
     assert PushDevice.objects.count() == 1

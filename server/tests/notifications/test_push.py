@@ -25,9 +25,13 @@ def send_while_gateway_fails(push_gateway):
         send_due_pushes()
 
 
-def test_notify_users_pushes_after_commit(deliverer, push_gateway, django_capture_on_commit_callbacks):
+def test_notify_users_pushes_after_commit(
+    deliverer, push_gateway, django_capture_on_commit_callbacks
+):
     with django_capture_on_commit_callbacks(execute=True):
-        notify_users(user_ids=[deliverer.id], kind=NotificationKind.REFERRAL_BONUS, amount_cents=500)
+        notify_users(
+            user_ids=[deliverer.id], kind=NotificationKind.REFERRAL_BONUS, amount_cents=500
+        )
         assert push_gateway.sent_pushes == []
 
     body = "€5.00 was added to your wallet."

@@ -69,7 +69,7 @@ class NotificationReadView(AuthenticatedView):
 class NotificationReadAllView(AuthenticatedView):
     @extend_schema(request=None, responses={204: None})
     def post(self, request: Request) -> Response:
-        services.mark_notifications_read(user=self.user)
+        services.mark_all_notifications_read(user=self.user)
         return Response(status=status.HTTP_204_NO_CONTENT)
 
 
