@@ -7,11 +7,12 @@ import { createElement } from 'react';
 import { previewOptions } from './controls';
 import { fakeDevice } from './fakes/device';
 import { applyFontScale } from './fontScale';
-import { applySafeAreaInsets } from './safeAreaInsets';
+import { applySafeAreaInsets, applySwitchThumbColor } from './phoneStyles';
 
 const { apiUrl, fontScale, insets } = previewOptions;
 const defaultApiUrl = process.env.EXPO_PUBLIC_API_URL ?? `http://${location.hostname}:8000`;
 
+applySwitchThumbColor();
 if (fontScale) applyFontScale(fontScale);
 if (insets) applySafeAreaInsets(insets);
 

@@ -12,4 +12,3 @@ export function createTestQueryClient(): QueryClient {
   });
   return queryClient;
 }
-

@@ -53,20 +53,27 @@ describe('pickers', () => {
     { width: 4000, height: 3000, expectedCalls: [[{ width: 1600 }]] },
     { width: 3000, height: 4000, expectedCalls: [[{ height: 1600 }]] },
     { width: 800, height: 600, expectedCalls: [] },
-  ])('pickPhoto limits the longer side of $width × $height', async ({ width, height, expectedCalls }) => {
-    mockLibraryPhoto(width, height);
+  ])(
+    'pickPhoto limits the longer side of $width × $height',
+    async ({ width, height, expectedCalls }) => {
+      mockLibraryPhoto(width, height);
 
-    await device.pickers.pickPhoto('library');
+      await device.pickers.pickPhoto('library');
 
-    expect(mockResize.mock.calls).toEqual(expectedCalls);
-  });
+      expect(mockResize.mock.calls).toEqual(expectedCalls);
+    },
+  );
 
   test('pickPhoto returns the re-encoded JPEG as a form part', async () => {
     mockLibraryPhoto(800, 600);
 
     const photo = await device.pickers.pickPhoto('library');
 
-    expect(photo?.part).toEqual({ uri: 'file:///small.jpg', name: 'photo.jpg', type: 'image/jpeg' });
+    expect(photo?.part).toEqual({
+      uri: 'file:///small.jpg',
+      name: 'photo.jpg',
+      type: 'image/jpeg',
+    });
   });
 
   test('pickPhoto returns null when the camera is cancelled', async () => {
@@ -126,7 +133,9 @@ test('QrScanner reports the content of a scanned code', () => {
 test("DateTimePicker uses the app's language", async () => {
   await i18n.changeLanguage('fr');
 
-  render(<device.DateTimePicker isVisible mode="date" onConfirm={jest.fn()} onCancel={jest.fn()} />);
+  render(
+    <device.DateTimePicker isVisible mode="date" onConfirm={jest.fn()} onCancel={jest.fn()} />,
+  );
 
   expect(screen.root.props).toMatchObject({ locale: 'fr-FR', confirmTextIOS: 'Valider' });
 });

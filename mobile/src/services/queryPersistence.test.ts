@@ -1,6 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { QueryClient } from '@tanstack/react-query';
-import { persistQueryClientRestore, persistQueryClientSave } from '@tanstack/react-query-persist-client';
+import {
+  persistQueryClientRestore,
+  persistQueryClientSave,
+} from '@tanstack/react-query-persist-client';
 
 import { activateAccountStorage, getAccountStorage } from './accountStorage';
 import { createPersistOptions } from './queryPersistence';
@@ -18,7 +21,10 @@ async function loadQuery(data: object, meta = { persist: true }): Promise<void> 
 }
 
 function saveCache(userId: string): Promise<void> {
-  return persistQueryClientSave({ queryClient, ...createPersistOptions(getAccountStorage(userId)) });
+  return persistQueryClientSave({
+    queryClient,
+    ...createPersistOptions(getAccountStorage(userId)),
+  });
 }
 
 async function restoreData(userId: string): Promise<unknown> {

@@ -11,7 +11,10 @@ export async function readRecipients(storage: SecureStorage): Promise<StoredReci
   return JSON.parse((await storage.getItem(RECIPIENTS_KEY)) ?? '{}');
 }
 
-export function writeRecipients(storage: SecureStorage, recipients: StoredRecipients): Promise<void> {
+export function writeRecipients(
+  storage: SecureStorage,
+  recipients: StoredRecipients,
+): Promise<void> {
   return Object.keys(recipients).length > 0
     ? storage.setItem(RECIPIENTS_KEY, JSON.stringify(recipients))
     : storage.removeItem(RECIPIENTS_KEY);

@@ -20,7 +20,9 @@ export function MarkAllReadButton(): ReactElement {
       label={t('notifications.markAllRead')}
       loading={markAllRead.isPending}
       disabled={isOffline}
-      onPress={() => markAllRead.mutate(undefined, { onError: (error) => showError(error.message) })}
+      onPress={() =>
+        markAllRead.mutate(undefined, { onError: (error) => showError(error.message) })
+      }
     />
   );
 }

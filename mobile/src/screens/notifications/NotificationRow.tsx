@@ -66,5 +66,10 @@ const useStyles = createStyles(({ colors, spacing, radius }) => ({
   titleLine: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
   title: { flex: 1 },
   time: { flexDirection: 'row', alignItems: 'center', gap: 6, marginTop: 3 },
-  unreadDot: { width: 8, height: 8, borderRadius: radius.full, backgroundColor: colors.primary.text },
+  unreadDot: {
+    width: 8,
+    height: 8,
+    borderRadius: radius.full,
+    backgroundColor: colors.primary.text,
+  },
 }));

@@ -7,7 +7,13 @@ import { StyleSheet, View } from 'react-native';
 import { OfflineBanner } from '../../components/data/OfflineBanner';
 import { PagedList } from '../../components/data/PagedList';
 import { Screen, StackHeader } from '../../components/navigation';
-import { EmptyState, IconButton, RowGroupItem, SectionTitle, SkeletonList } from '../../components/ui';
+import {
+  EmptyState,
+  IconButton,
+  RowGroupItem,
+  SectionTitle,
+  SkeletonList,
+} from '../../components/ui';
 import { spacing } from '../../constants/theme';
 import { useUser } from '../../context/SessionContext';
 import {
@@ -62,7 +68,9 @@ export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>
       header={
         <StackHeader
           title={t('notifications.title')}
-          subtitle={unreadCount ? t('notifications.unreadCount', { count: unreadCount }) : undefined}
+          subtitle={
+            unreadCount ? t('notifications.unreadCount', { count: unreadCount }) : undefined
+          }
           right={
             <IconButton
               icon={Settings}

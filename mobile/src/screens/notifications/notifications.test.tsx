@@ -90,7 +90,7 @@ describe('settings', () => {
   test('sends only the switched category', async () => {
     renderScreen(NotificationSettingsScreen);
 
-    fireEvent.press(await screen.findByRole('switch', { name: 'Route alerts' }));
+    fireEvent(await screen.findByRole('switch', { name: 'Route alerts' }), 'valueChange', false);
 
     await waitFor(() =>
       expect(getRequestBodies('patch', '/notifications/settings')).toEqual([{ routes: false }]),
@@ -101,10 +101,12 @@ describe('settings', () => {
     mockApi.onPatch('/notifications/settings').reply(500);
     renderScreen(NotificationSettingsScreen);
 
-    fireEvent.press(await screen.findByRole('switch', { name: 'Route alerts' }));
+    fireEvent(await screen.findByRole('switch', { name: 'Route alerts' }), 'valueChange', false);
 
     expect(await screen.findByText(/Something went wrong/)).toBeOnTheScreen();
-    expect(await screen.findByRole('switch', { name: 'Route alerts', checked: true })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('switch', { name: 'Route alerts', checked: true }),
+    ).toBeOnTheScreen();
   });
 
   test('lists only the categories of the role', async () => {
@@ -147,7 +149,9 @@ describe('push', () => {
 
     renderScreen(PushEffects, { device });
 
-    await waitFor(() => expect(getRequestBodies('put', '/notifications/device')).toEqual([pushToken]));
+    await waitFor(() =>
+      expect(getRequestBodies('put', '/notifications/device')).toEqual([pushToken]),
+    );
   });
 
   test('the tap that launched the app opens its delivery once', async () => {
