@@ -4,7 +4,7 @@ import {
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useMemo } from 'react';
 
 import type { Position } from '../../adapters/types';
 import type { ProblemType } from '../../components/deliveries/problemTypes';
@@ -54,10 +54,10 @@ export function useMyDeliveries(
   });
 }
 
-/** The rows that cached lists held for a delivery on mount, the most recently fetched first. */
+/** The rows that cached lists hold for a delivery, the most recently fetched first. */
 export function useCachedListRows(deliveryId: string): ListRow[] {
   const queryClient = useQueryClient();
-  const [rows] = useState(() =>
+  return useMemo(() =>
     queryClient
       .getQueryCache()
       .findAll({ queryKey: ['deliveries'] })
@@ -65,8 +65,7 @@ export function useCachedListRows(deliveryId: string): ListRow[] {
       .flatMap(({ state }) => (state.data as Partial<InfiniteData<Page<ListRow>>>)?.pages ?? [])
       .flatMap((page) => page.results)
       .filter((row) => row.id === deliveryId),
-  );
-  return rows;
+[deliveryId, queryClient]  );
 }
 
 function useDeliveryAction<Input>(

@@ -1,3 +1,39 @@
-export function ActiveDeliveryScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { OfflineBanner } from '../../components/data/OfflineBanner';
+import { QueryState } from '../../components/data/QueryState';
+import { Screen, StackHeader } from '../../components/navigation';
+import { useCachedListRows, useDelivery } from '../../hooks/queries/deliveries';
+import { useStoredRecipient } from '../../hooks/useStoredRecipient';
+import type { ScreenProps } from '../../navigation/types';
+
+import { CurrentStep } from './CurrentStep';
+import { DeliverySkeleton } from './DeliverySkeleton';
+
+export function ActiveDeliveryScreen({ route }: ScreenProps<'ActiveDelivery'>): ReactElement {
+  const { t } = useTranslation();
+  const { deliveryId } = route.params;
+  const query = useDelivery(deliveryId);
+  const storedRecipient = useStoredRecipient(deliveryId);
+  // The row of My deliveries holds the QR code, for a store without network coverage.
+  const listRow = useCachedListRows(deliveryId).find((row) => 'booking' in row);
+  const delivery = query.data ?? listRow;
+
+  if (!delivery) {
+    return (
+      <Screen
+        header={<StackHeader title={t('deliveries.active.title')} />}
+        banner={<OfflineBanner />}
+      >
+        <QueryState query={query} skeleton={<DeliverySkeleton />}>
+          {() => null}
+        </QueryState>
+      </Screen>
+    );
+  }
+
+  const recipient =
+    query.data?.recipient ?? (delivery.status === 'collected' ? storedRecipient : null);
+  return <CurrentStep key={deliveryId} delivery={{ ...delivery, recipient }} />;
 }

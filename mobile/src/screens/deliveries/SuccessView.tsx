@@ -1,0 +1,72 @@
+import { type ReactElement, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Button, FadeInView, Gradient, Text } from '../../components/ui';
+import { useAnnouncement } from '../../components/ui/useAnnouncement';
+import { spacing } from '../../constants/theme';
+import { useDevice } from '../../context/DeviceContext';
+import { formatSignedMoney } from '../../utils/money';
+
+import { DeliveryReceipt } from './DeliveryReceipt';
+import { SuccessArtwork } from './SuccessArtwork';
+import type { StepProps } from './types';
+import { useOpenTab } from './useOpenTab';
+
+const ARTWORK_WINDOW_HEIGHT_RATIO = 0.25;
+
+/** Shown once, when the delivery becomes delivered while its screen is open. */
+export function SuccessView({ delivery }: StepProps): ReactElement {
+  const { t } = useTranslation();
+  const { haptics } = useDevice();
+  const openTab = useOpenTab();
+  const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+
+  useAnnouncement(t('deliveries.success.title'));
+  useEffect(() => haptics.playFeedback('success'), [haptics]);
+
+  return (
+    <Gradient
+      style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom + spacing.sm }]}
+    >
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        <View style={styles.hero}>
+          <SuccessArtwork height={height * ARTWORK_WINDOW_HEIGHT_RATIO} />
+          <Text role="heading" variant="title" tone="onPrimary" align="center">
+            {t('deliveries.success.title')}
+          </Text>
+          <Text variant="display" tone="onPrimary" align="center">
+            {formatSignedMoney(delivery.tipCents)}
+          </Text>
+          <Text tone="onPrimary" align="center">
+            {t('deliveries.success.message')}
+          </Text>
+        </View>
+        <FadeInView offsetY={spacing.xl}>
+          <DeliveryReceipt delivery={delivery} />
+        </FadeInView>
+      </ScrollView>
+      <View style={styles.actions}>
+        <Button
+          variant="onPrimary"
+          label={t('deliveries.success.openWallet')}
+          onPress={() => openTab('Wallet')}
+        />
+        <Button
+          variant="onPrimaryText"
+          label={t('deliveries.detail.findAnother')}
+          onPress={() => openTab('Home')}
+        />
+      </View>
+    </Gradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  content: { flexGrow: 1, justifyContent: 'center', gap: spacing.xl, padding: spacing.lg },
+  hero: { alignItems: 'center', gap: spacing.xs },
+  actions: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+});
