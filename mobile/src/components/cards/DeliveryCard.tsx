@@ -28,6 +28,11 @@ type DeliveryCardProps = {
   children?: ReactNode;
 };
 
+function getDistanceKey(extraKm: number, isOnRoute: boolean): 'trip' | 'detour' | 'noDetour' {
+  if (!isOnRoute) return 'trip';
+  return extraKm > 0 ? 'detour' : 'noDetour';
+}
+
 export const DeliveryCard = memo(function DeliveryCard({
   delivery,
   offer,
@@ -47,7 +52,7 @@ export const DeliveryCard = memo(function DeliveryCard({
     : category;
   const distanceFact = offer && {
     icon: CornerUpRight,
-    label: t(isOnRoute ? 'deliveries.card.detour' : 'deliveries.card.trip', {
+    label: t(`deliveries.card.${getDistanceKey(offer.extraKm, isOnRoute)}`, {
       distance: formatKm(offer.extraKm),
     }),
   };
@@ -137,5 +142,5 @@ const useStyles = createStyles(({ colors, spacing }) => ({
   stops: { flex: 1 },
   tip: { alignItems: 'flex-end' },
   lostTip: { textDecorationLine: 'line-through' },
-  facts: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.md },
+  facts: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.md },
 }));

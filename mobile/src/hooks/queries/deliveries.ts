@@ -1,5 +1,6 @@
 import {
   type InfiniteData,
+  type QueryKey,
   queryOptions,
   useQueryClient,
   type UseQueryResult,
@@ -20,7 +21,7 @@ type ListRow = Schema<'DeliveryOffer'> | Schema<'DelivererDelivery'>;
 
 export function getDeliveryQueryOptions(deliveryId: string) {
   return queryOptions({
-    queryKey: ['deliveries', 'detail', deliveryId],
+    queryKey: ['deliveries', 'detail', deliveryId] as QueryKey,
     queryFn: ({ signal }): Promise<Delivery> =>
       api.get('/deliveries/{id}', { path: { id: deliveryId }, signal }),
     meta: { persist: true },
@@ -57,15 +58,17 @@ export function useMyDeliveries(
 /** The rows that cached lists hold for a delivery, the most recently fetched first. */
 export function useCachedListRows(deliveryId: string): ListRow[] {
   const queryClient = useQueryClient();
-  return useMemo(() =>
-    queryClient
-      .getQueryCache()
-      .findAll({ queryKey: ['deliveries'] })
-      .sort((left, right) => right.state.dataUpdatedAt - left.state.dataUpdatedAt)
-      .flatMap(({ state }) => (state.data as Partial<InfiniteData<Page<ListRow>>>)?.pages ?? [])
-      .flatMap((page) => page.results)
-      .filter((row) => row.id === deliveryId),
-[deliveryId, queryClient]  );
+  return useMemo(
+    () =>
+      queryClient
+        .getQueryCache()
+        .findAll({ queryKey: ['deliveries'] })
+        .sort((left, right) => right.state.dataUpdatedAt - left.state.dataUpdatedAt)
+        .flatMap(({ state }) => (state.data as Partial<InfiniteData<Page<ListRow>>>)?.pages ?? [])
+        .flatMap((page) => page.results)
+        .filter((row) => row.id === deliveryId),
+    [deliveryId, queryClient],
+  );
 }
 
 function useDeliveryAction<Input>(

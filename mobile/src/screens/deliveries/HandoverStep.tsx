@@ -44,8 +44,13 @@ export function HandoverStep({ delivery, showsAttemptsLeft }: HandoverStepProps)
 
   // An error stays until the user types or ticks, and is not replaced while a code is partial.
   useEffect(
- () => subscribe({ formState: { values: true }, callback: ({type}) => type === 'change' && clearErrors() }),
- [subscribe, clearErrors]);
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ type }) => type === 'change' && clearErrors(),
+      }),
+    [subscribe, clearErrors],
+  );
 
   function handleError(error: ApiError): void {
     haptics.playFeedback('error');
@@ -58,8 +63,8 @@ export function HandoverStep({ delivery, showsAttemptsLeft }: HandoverStepProps)
   }
 
   const submitCode = handleSubmit(({ code }) => {
- handover.mutateAsync(code).catch(handleError);
-});
+    handover.mutateAsync(code).catch(handleError);
+  });
 
   return (
     <StepLayout

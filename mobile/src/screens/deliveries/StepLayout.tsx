@@ -56,7 +56,10 @@ export function StepLayout({
       onRefresh={refetch}
     >
       <StepIndicator
-        steps={STEPS.map(({ name, icon }) => ({ label: t(`deliveries.active.steps.${name}`), icon }))}
+        steps={STEPS.map(({ name, icon }) => ({
+          label: t(`deliveries.active.steps.${name}`),
+          icon,
+        }))}
         currentIndex={STEPS.findIndex(({ name }) => name === step)}
       />
       {children}

@@ -62,7 +62,10 @@ export function SuccessArtwork({ height }: { height: number }): ReactElement {
         <Ellipse cx={164} cy={72} rx={10} ry={24} fill={MINT} transform="rotate(28 164 72)" />
         <Path d="M147 94l-2-36M154 92l16-30" stroke={GREEN} strokeWidth={2} strokeLinecap="round" />
         <Circle cx={171} cy={92} r={14} fill={CORAL} />
-        <Path d="M96 94h88q7 0 6.5 7l-7 68q-1 11-12 11h-63q-11 0-12-11l-7-68q-.5-7 6.5-7z" fill={WHITE} />
+        <Path
+          d="M96 94h88q7 0 6.5 7l-7 68q-1 11-12 11h-63q-11 0-12-11l-7-68q-.5-7 6.5-7z"
+          fill={WHITE}
+        />
         <Path d="M94.5 150h91l-1 10h-89z" fill={PALE_BLUE} />
         <Path
           d="M120 110v4a20 20 0 0 0 40 0v-4"

@@ -28,7 +28,9 @@ export function useBooking(deliveryId: string, routeId: string | undefined): Boo
     haptics.playFeedback('error');
     if (code !== 'booking_limit') {
       // Without a response, the server may still have stored the booking.
-      const title = t(`deliveries.detail.${isUnreachable ? 'bookingUnconfirmed' : 'bookingFailed'}`);
+      const title = t(
+        `deliveries.detail.${isUnreachable ? 'bookingUnconfirmed' : 'bookingFailed'}`,
+      );
       return dialog.showResult({ title, message, tone: 'warning' });
     }
     const isAccepted = await dialog.confirm({
