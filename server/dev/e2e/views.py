@@ -4,13 +4,13 @@ from functools import cache
 from typing import Any, cast
 from uuid import UUID
 
-from cabas.accounts.phones import hash_phone
 from django.contrib.auth.hashers import make_password
 from django.utils.module_loading import import_string
 from rest_framework.request import Request
 from rest_framework.response import Response
 
 from cabas.accounts.models import User, UserStatus, VerifiedPhone
+from cabas.accounts.phones import hash_phone
 from cabas.accounts.tokens import issue_token
 from cabas.api.views import PublicView
 from cabas.deliveries.models import Delivery
