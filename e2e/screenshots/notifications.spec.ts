@@ -3,7 +3,6 @@ import type { TFunction } from 'i18next';
 import {
   type App,
   capture,
-  createAgent,
   createDeliverer,
   expect,
   failRequests,
@@ -48,7 +47,7 @@ test('inbox while loading, then empty', async ({ openApp, t }) => {
 });
 
 test('inbox after an error, then offline without a cached copy', async ({ openApp, t }) => {
-  const app = await openApp({ account: await createAgent() });
+  const app = await openApp({ account: await createDeliverer() });
   const restoreRequests = await failRequests(app, 'GET /notifications');
   await openInbox(app, t);
   await expect(app.getByText(t('shell.errors.unexpected'))).toBeVisible();

@@ -16,7 +16,7 @@ import type { WalletParamList } from '../screens/wallet/screens';
 
 export type DelivererTabParamList = {
   Home: { routeId: string } | undefined;
-  Deliveries: undefined;
+  Deliveries: { tab: 'upcoming' | 'in_progress' | 'history' } | undefined;
   Routes: undefined;
   Wallet: undefined;
   Profile: undefined;
