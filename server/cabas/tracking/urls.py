@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from cabas.tracking.views import show_tracking_page
+
+urlpatterns = [path("t/<slug:token>", show_tracking_page)]
