@@ -1711,6 +1711,26 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /store:
+    get:
+      operationId: storeRetrieve
+      tags:
+      - store
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StoreProfile'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /store/coverage:
     get:
       operationId: storeCoverageList
@@ -1765,6 +1785,613 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/PaginatedCoverageList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /store/deliveries:
+    get:
+      operationId: storeDeliveriesList
+      description: In an unfinished segment, orders that need attention come first,
+        then the soonest.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: day
+        schema:
+          type: string
+          format: date
+        description: The date on which the window starts, in the store's time zone.
+      - in: query
+        name: search
+        schema:
+          type: string
+          maxLength: 100
+        description: Words of the order number or the recipient's name. Without `day`,
+          covers the last 30 days.
+      - in: query
+        name: segment
+        schema:
+          enum:
+          - to_prepare
+          - under_way
+          - done
+          type: string
+          minLength: 1
+      tags:
+      - store
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedOrderSummaryList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: storeDeliveriesCreate
+      description: Publish an order and send its recipient the handover code.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+        description: Repeating a request with the same key returns the object of the
+          first one.
+      tags:
+      - store
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OrderDetailsRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /store/deliveries/{id}:
+    get:
+      operationId: storeDeliveriesRetrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - store
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    put:
+      operationId: storeDeliveriesUpdate
+      description: Edit an open order.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - store
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OrderDetailsRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /store/deliveries/{id}/cancel:
+    post:
+      operationId: storeDeliveriesCancelCreate
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - store
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /store/deliveries/{id}/pickup:
+    post:
+      operationId: storeDeliveriesPickupCreate
+      description: Confirm a pickup without a scan.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - store
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /store/deliveries/{id}/rating:
+    post:
+      operationId: storeDeliveriesRatingCreate
+      description: Rate the deliverer of a delivered order, once.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - store
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OrderRatingRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /store/deliveries/{id}/ready:
+    post:
+      operationId: storeDeliveriesReadyCreate
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - store
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /store/deliveries/{id}/republish:
+    post:
+      operationId: storeDeliveriesRepublishCreate
+      description: Publish a new order in place of one that expired, was cancelled
+        or was returned.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+        description: Repeating a request with the same key returns the object of the
+          first one.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - store
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OrderDetailsRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /store/deliveries/{id}/return:
+    post:
+      operationId: storeDeliveriesReturnCreate
+      description: Confirm that the goods of a failed delivery are back.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - store
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /store/deliveries/{id}/tip:
+    post:
+      operationId: storeDeliveriesTipCreate
+      description: Raise the tip of an open order to `tipCents`.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - store
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OrderTipRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /store/deliveries/counts:
+    get:
+      operationId: storeDeliveriesCountsRetrieve
+      parameters:
+      - in: query
+        name: day
+        schema:
+          type: string
+          format: date
+        description: The date on which the window starts, in the store's time zone.
+      tags:
+      - store
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OrderCounts'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /store/deliveries/ready:
+    post:
+      operationId: storeDeliveriesBulkReady
+      description: Mark several orders ready. One that is no longer booked is skipped.
+      tags:
+      - store
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BulkReadyRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BulkReadyResult'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /store/imports:
+    post:
+      operationId: storeImportsCreate
+      description: Publish every new order of the CSV file, or none. Repeating the
+        call creates nothing.
+      tags:
+      - store
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/ImportFileRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportResult'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /store/imports/preview:
+    post:
+      operationId: storeImportsPreviewCreate
+      description: What importing the CSV file would do. Creates nothing.
+      tags:
+      - store
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/ImportFileRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportPreview'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /store/imports/template:
+    get:
+      operationId: storeImportsTemplateRetrieve
+      tags:
+      - store
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            text/csv:
+              schema:
+                type: string
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /store/pickups:
+    post:
+      operationId: storePickupsCreate
+      description: Confirm the pickup of the order whose QR code was scanned.
+      tags:
+      - store
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PickupRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /store/statements/{month}:
+    get:
+      operationId: storeStatementsRetrieve
+      description: The tips owed for the orders delivered in `month`, in Europe/Paris.
+      parameters:
+      - in: path
+        name: month
+        schema:
+          type: string
+          pattern: ^2[0-9]{3}-(?:0[1-9]|1[0-2])$
+        required: true
+      tags:
+      - store
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Statement'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /store/statements/{month}/csv:
+    get:
+      operationId: storeStatementsCsvRetrieve
+      parameters:
+      - in: path
+        name: month
+        schema:
+          type: string
+          pattern: ^2[0-9]{3}-(?:0[1-9]|1[0-2])$
+        required: true
+      tags:
+      - store
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            text/csv:
+              schema:
+                type: string
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /store/statements/{month}/lines:
+    get:
+      operationId: storeStatementsLinesList
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: path
+        name: month
+        schema:
+          type: string
+          pattern: ^2[0-9]{3}-(?:0[1-9]|1[0-2])$
+        required: true
+      tags:
+      - store
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedStatementLineList'
           description: ''
         4XX:
           description: The request was refused.
@@ -2309,6 +2936,28 @@ components:
       - resendsLeft
       - returnedAt
       - storeClosedReportedAt
+    BulkReadyRequest:
+      type: object
+      properties:
+        ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 200
+          minItems: 1
+      required:
+      - ids
+    BulkReadyResult:
+      type: object
+      properties:
+        readyCount:
+          type: integer
+        skippedCount:
+          type: integer
+      required:
+      - readyCount
+      - skippedCount
     ChatMessage:
       type: object
       properties:
@@ -2890,6 +3539,103 @@ components:
           pattern: ^[0-9]{4}$
       required:
       - code
+    ImportError:
+      type: object
+      properties:
+        row:
+          type: integer
+          description: As a spreadsheet numbers it.
+        column:
+          type: string
+          description: The file's own header; empty for a whole row.
+        value:
+          type: string
+        message:
+          type: string
+      required:
+      - column
+      - message
+      - row
+      - value
+    ImportFileRequest:
+      type: object
+      properties:
+        file:
+          type: string
+          format: binary
+      required:
+      - file
+    ImportOrder:
+      type: object
+      properties:
+        orderRef:
+          type: string
+        recipientName:
+          type: string
+        postalCode:
+          type: string
+        town:
+          type: string
+        windowStart:
+          type: string
+          format: date-time
+        windowEnd:
+          type: string
+          format: date-time
+        bags:
+          type: integer
+        tipCents:
+          type: integer
+      required:
+      - bags
+      - orderRef
+      - postalCode
+      - recipientName
+      - tipCents
+      - town
+      - windowEnd
+      - windowStart
+    ImportPreview:
+      type: object
+      properties:
+        timeZone:
+          type: string
+        orders:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportOrder'
+        skippedOrderRefs:
+          type: array
+          items:
+            type: string
+        ignoredColumns:
+          type: array
+          items:
+            type: string
+        errorCount:
+          type: integer
+        rowErrors:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportError'
+          description: The first 100.
+      required:
+      - errorCount
+      - ignoredColumns
+      - orders
+      - rowErrors
+      - skippedOrderRefs
+      - timeZone
+    ImportResult:
+      type: object
+      properties:
+        createdCount:
+          type: integer
+        skippedCount:
+          type: integer
+      required:
+      - createdCount
+      - skippedCount
     Itinerary:
       type: object
       properties:
@@ -3100,6 +3846,355 @@ components:
       - address
       - email
       - name
+    Order:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        orderRef:
+          type: string
+          maxLength: 40
+        status:
+          enum:
+          - open
+          - booked
+          - ready
+          - collected
+          - delivered
+          - failed
+          - cancelled
+          - expired
+          type: string
+        attention:
+          enum:
+          - no_deliverer
+          - not_ready
+          - overdue
+          - awaiting_return
+          - null
+          type: string
+          nullable: true
+        recipientName:
+          type: string
+          maxLength: 100
+        postalCode:
+          type: string
+          maxLength: 5
+        town:
+          type: string
+          maxLength: 100
+        windowStart:
+          type: string
+          format: date-time
+        windowEnd:
+          type: string
+          format: date-time
+        timeZone:
+          type: string
+        bags:
+          type: integer
+          maximum: 32767
+          minimum: 0
+        tipCents:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        deliverer:
+          allOf:
+          - $ref: '#/components/schemas/OrderDeliverer'
+          nullable: true
+        givenStars:
+          type: integer
+          nullable: true
+          description: The store's own rating.
+        canRepublish:
+          type: boolean
+          readOnly: true
+        recipientPhone:
+          type: string
+          maxLength: 16
+        address:
+          type: string
+          maxLength: 200
+        pin:
+          allOf:
+          - $ref: '#/components/schemas/OrderPin'
+          nullable: true
+          readOnly: true
+        weightClass:
+          enum:
+          - light
+          - medium
+          - heavy
+          type: string
+        retailerNotes:
+          type: string
+          maxLength: 500
+        accessNotes:
+          type: string
+          maxLength: 500
+        requiresAgeCheck:
+          type: boolean
+        canCancel:
+          type: boolean
+          readOnly: true
+        events:
+          type: array
+          items:
+            $ref: '#/components/schemas/DeliveryEvent'
+          readOnly: true
+      required:
+      - accessNotes
+      - address
+      - attention
+      - bags
+      - canCancel
+      - canRepublish
+      - deliverer
+      - events
+      - givenStars
+      - id
+      - orderRef
+      - pin
+      - postalCode
+      - recipientName
+      - recipientPhone
+      - requiresAgeCheck
+      - retailerNotes
+      - status
+      - timeZone
+      - tipCents
+      - town
+      - weightClass
+      - windowEnd
+      - windowStart
+    OrderCounts:
+      type: object
+      properties:
+        toPrepare:
+          type: integer
+        underWay:
+          type: integer
+      required:
+      - toPrepare
+      - underWay
+    OrderDeliverer:
+      type: object
+      properties:
+        firstName:
+          type: string
+        vehicleDescription:
+          type: string
+        averageRating:
+          type: number
+          format: double
+          nullable: true
+          readOnly: true
+      required:
+      - averageRating
+      - firstName
+      - vehicleDescription
+    OrderDetailsRequest:
+      type: object
+      description: An order as a store enters it. A time without an offset is read
+        in the store's time zone.
+      properties:
+        orderRef:
+          type: string
+          minLength: 1
+          maxLength: 40
+        recipientName:
+          type: string
+          minLength: 1
+          maxLength: 100
+        recipientPhone:
+          type: string
+          minLength: 1
+          maxLength: 40
+        address:
+          type: string
+          minLength: 1
+          maxLength: 200
+        postalCode:
+          type: string
+          minLength: 1
+          maxLength: 10
+        town:
+          type: string
+          default: ''
+          maxLength: 100
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+          nullable: true
+        lon:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+          nullable: true
+        windowStart:
+          type: string
+          format: date-time
+        windowEnd:
+          type: string
+          format: date-time
+        bags:
+          type: integer
+          maximum: 10
+          minimum: 1
+        weightClass:
+          enum:
+          - light
+          - medium
+          - heavy
+          type: string
+        tipCents:
+          type: integer
+          maximum: 5000
+          minimum: 100
+        retailerNotes:
+          type: string
+          default: ''
+          maxLength: 500
+        accessNotes:
+          type: string
+          default: ''
+          maxLength: 500
+        requiresAgeCheck:
+          type: boolean
+          default: false
+      required:
+      - address
+      - bags
+      - orderRef
+      - postalCode
+      - recipientName
+      - recipientPhone
+      - tipCents
+      - weightClass
+      - windowEnd
+      - windowStart
+    OrderPin:
+      type: object
+      properties:
+        lat:
+          type: number
+          format: double
+        lon:
+          type: number
+          format: double
+      required:
+      - lat
+      - lon
+    OrderRatingRequest:
+      type: object
+      properties:
+        stars:
+          type: integer
+          maximum: 5
+          minimum: 1
+        comment:
+          type: string
+          default: ''
+          maxLength: 500
+      required:
+      - stars
+    OrderSummary:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        orderRef:
+          type: string
+          maxLength: 40
+        status:
+          enum:
+          - open
+          - booked
+          - ready
+          - collected
+          - delivered
+          - failed
+          - cancelled
+          - expired
+          type: string
+        attention:
+          enum:
+          - no_deliverer
+          - not_ready
+          - overdue
+          - awaiting_return
+          - null
+          type: string
+          nullable: true
+        recipientName:
+          type: string
+          maxLength: 100
+        postalCode:
+          type: string
+          maxLength: 5
+        town:
+          type: string
+          maxLength: 100
+        windowStart:
+          type: string
+          format: date-time
+        windowEnd:
+          type: string
+          format: date-time
+        timeZone:
+          type: string
+        bags:
+          type: integer
+          maximum: 32767
+          minimum: 0
+        tipCents:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        deliverer:
+          allOf:
+          - $ref: '#/components/schemas/OrderDeliverer'
+          nullable: true
+        givenStars:
+          type: integer
+          nullable: true
+          description: The store's own rating.
+        canRepublish:
+          type: boolean
+          readOnly: true
+      required:
+      - attention
+      - bags
+      - canRepublish
+      - deliverer
+      - givenStars
+      - id
+      - orderRef
+      - postalCode
+      - recipientName
+      - status
+      - timeZone
+      - tipCents
+      - town
+      - windowEnd
+      - windowStart
+    OrderTipRequest:
+      type: object
+      properties:
+        tipCents:
+          type: integer
+          maximum: 5000
+          minimum: 100
+      required:
+      - tipCents
     PaginatedAgentThreadList:
       type: object
       required:
@@ -3212,6 +4307,20 @@ components:
           type: string
           format: uri
           nullable: true
+    PaginatedOrderSummaryList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/OrderSummary'
+        next:
+          type: string
+          format: uri
+          nullable: true
     PaginatedRouteList:
       type: object
       required:
@@ -3222,6 +4331,20 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Route'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedStatementLineList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/StatementLine'
         next:
           type: string
           format: uri
@@ -3366,6 +4489,15 @@ components:
       required:
       - password
       - phone
+    PickupRequest:
+      type: object
+      properties:
+        pickupToken:
+          type: string
+          minLength: 1
+          description: The content of the deliverer's QR code.
+      required:
+      - pickupToken
     PickupStore:
       type: object
       properties:
@@ -3677,6 +4809,78 @@ components:
       - hasCar
       - password
       - phone
+    Statement:
+      type: object
+      properties:
+        deliveryCount:
+          type: integer
+        totalCents:
+          type: integer
+      required:
+      - deliveryCount
+      - totalCents
+    StatementLine:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        orderRef:
+          type: string
+          maxLength: 40
+        deliveredAt:
+          type: string
+          format: date-time
+        town:
+          type: string
+          maxLength: 100
+        tipCents:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+      required:
+      - deliveredAt
+      - id
+      - orderRef
+      - tipCents
+      - town
+    StoreProfile:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          maxLength: 60
+        category:
+          enum:
+          - supermarket
+          - specialist
+          - independent
+          type: string
+        address:
+          type: string
+          maxLength: 200
+        postalCode:
+          type: string
+          maxLength: 5
+        town:
+          type: string
+          maxLength: 100
+        timeZone:
+          type: string
+          maxLength: 40
+      required:
+      - address
+      - category
+      - id
+      - name
+      - postalCode
+      - timeZone
+      - town
     StoreSummary:
       type: object
       properties:

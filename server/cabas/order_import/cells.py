@@ -10,6 +10,7 @@ from cabas.deliveries.models import WeightClass
 from cabas.order_import.columns import normalize_word
 
 DEFAULT_TIP_CENTS = 600
+PLAUSIBLE_YEARS = range(2000, 3000)
 
 WEIGHT_CLASS_BY_WORD = {
     **dict.fromkeys(("light", "leger", "legere"), WeightClass.LIGHT),
@@ -22,7 +23,7 @@ NO_WORDS = {"no", "n", "false", "non", "faux", "0"}
 DATE_FORMATS = ("%d/%m/%y", "%d/%m/%Y", "%Y/%m/%d", "%d/%b/%y", "%d/%b/%Y", "%d/%B/%Y")
 TIME_FORMATS = ("%H:%M", "%H:%M:%S", "%HH%M", "%HH", "%I:%M%p", "%I:%M:%S%p", "%I%p")
 DATE_THEN_TIME = re.compile(r"(.+[-/. ]\d+)[ T](\d{1,2} ?[:hH].*)")
-ISO_WITH_OFFSET = re.compile(r"\d{4}-\d\d-\d\d[ T][\d:.]+(Z|[+-][\d:]+)")
+ISO_WITH_OFFSET = re.compile(r"2\d{3}-\d\d-\d\d[ T][\d:.]+(Z|[+-][\d:]+)")
 SCIENTIFIC_NOTATION = re.compile(r"\d([.,]\d+)?E\+\d+", re.IGNORECASE)
 WHOLE_NUMBER = re.compile(r"([0-9]+)([.,]00?)?")
 EURO_AMOUNT = re.compile(r"[0-9]{1,6}([.,][0-9]{1,2})?")
@@ -77,7 +78,7 @@ def parse_date(text: str) -> date | None:
         return None
     separated = re.sub(r"[-. ]", "/", re.sub(r"[ T]0?0:00(:00)?$", "", text))
     parsed = _parse_with_formats(separated, DATE_FORMATS)
-    if parsed is None:
+    if parsed is None or parsed.year not in PLAUSIBLE_YEARS:
         raise CellError(_("Write the date with the day first, such as 31/01/2027."))
     return parsed.date()
 

@@ -15,7 +15,6 @@ from cabas.stores.models import Store
 
 
 class Statement(NamedTuple):
-    month: date
     delivery_count: int
     total_cents: int
 
@@ -36,7 +35,7 @@ def get_statement(*, store: Store, month: date) -> Statement:
     totals = list_statement_deliveries(store=store, month=month).aggregate(
         delivery_count=Count("*"), total_cents=Sum("tip_cents", default=0)
     )
-    return Statement(month=month, **totals)
+    return Statement(**totals)
 
 
 def iterate_statement_rows(*, store: Store, month: date) -> Iterator[list[Cell]]:
