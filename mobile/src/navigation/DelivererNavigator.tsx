@@ -5,6 +5,7 @@ import { rewardScreens } from '../screens/rewards/screens';
 import { routeScreens } from '../screens/routes/screens';
 import { walletScreens } from '../screens/wallet/screens';
 
+import { DelivererEffects } from './DelivererEffects';
 import { DelivererTabs } from './DelivererTabs';
 import { ScreenStack } from './ScreenStack';
 import { signedInScreens } from './signedInScreens';
@@ -19,5 +20,5 @@ const screens = {
 };
 
 export function DelivererNavigator(): ReactElement {
-  return <ScreenStack screens={screens} />;
+  return <><ScreenStack screens={screens} /><DelivererEffects /></>;
 }

@@ -9,7 +9,7 @@ import type { AccountStorage } from './accountStorage';
 import { CACHE_MAX_AGE_MS } from './queryClient';
 
 /** Android's AsyncStorage cannot read an entry over 2 MB. */
-const MAX_PERSISTED_QUERY_COUNT = 40;
+const MAX_PERSISTED_QUERY_COUNT = 60;
 
 /** Keeps the most recent queries, without their errors and without any `recipient` property. */
 function serializeClient(client: PersistedClient): string {

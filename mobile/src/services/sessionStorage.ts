@@ -22,19 +22,19 @@ export function writeSession(storage: SecureStorage, session: StoredSession | nu
 }
 
 /** Repeats `operation` until it resolves, for a locked phone. Returns the function that cancels. */
-export function retryUntilUnlocked(operation: () => Promise<unknown>): () => void {
-  let isCancelled = false;
+export function retryUntilUnlocked(operation: (signal: AbortSignal) => Promise<unknown>): () => void {
+  const controller = new AbortController();
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   function runOperation(): void {
-    operation().catch(() => {
-      if (!isCancelled) timer = setTimeout(runOperation, SECURE_STORAGE_RETRY_MS);
+    operation(controller.signal).catch(() => {
+      if (!controller.signal.aborted) timer = setTimeout(runOperation, SECURE_STORAGE_RETRY_MS);
     });
   }
 
   runOperation();
   return () => {
-    isCancelled = true;
+    controller.abort();
     clearTimeout(timer);
   };
 }

@@ -69,6 +69,6 @@ export function PagedList<Item>({
 }
 
 const styles = StyleSheet.create({
-  content: { padding: spacing.lg },
+  content: { flexGrow: 1, padding: spacing.lg },
   rowGap: { height: spacing.md },
 });
