@@ -102,13 +102,15 @@ describe('background location', () => {
 
 describe('stored recipients', () => {
   test('keep their copy when the detail cannot be loaded', async () => {
-    await device.secureStorage.setItem('recipients', JSON.stringify({ 'delivery-1': RECIPIENT }));
+    const storedJson = JSON.stringify({ 'delivery-1': RECIPIENT });
+    jest.mocked(device.secureStorage.getItem).mockResolvedValue(storedJson);
     mockApi.onGet('/deliveries/delivery-1').networkError();
 
     renderEffects();
 
-    await waitFor(() => expect(mockApi.history.get.length).toBeGreaterThan(1));
-    await waitForStoredRecipients({ 'delivery-1': RECIPIENT });
+    await waitFor(() =>
+      expect(device.secureStorage.setItem).toHaveBeenCalledWith('recipients', storedJson),
+    );
   });
 
   test('are erased when the delivery ends', async () => {

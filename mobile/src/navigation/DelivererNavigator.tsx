@@ -20,5 +20,10 @@ const screens = {
 };
 
 export function DelivererNavigator(): ReactElement {
-  return <><ScreenStack screens={screens} /><DelivererEffects /></>;
+  return (
+    <>
+      <ScreenStack screens={screens} />
+      <DelivererEffects />
+    </>
+  );
 }

@@ -22,7 +22,9 @@ export function writeSession(storage: SecureStorage, session: StoredSession | nu
 }
 
 /** Repeats `operation` until it resolves, for a locked phone. Returns the function that cancels. */
-export function retryUntilUnlocked(operation: (signal: AbortSignal) => Promise<unknown>): () => void {
+export function retryUntilUnlocked(
+  operation: (signal: AbortSignal) => Promise<unknown>,
+): () => void {
   const controller = new AbortController();
   let timer: ReturnType<typeof setTimeout> | undefined;
 
