@@ -21,6 +21,7 @@ from cabas.deliveries.models import (
     DeliveryStatus,
 )
 from cabas.geography.distance import ROAD_FACTOR, Point, measure_great_circle_km
+from cabas.geography.travel import _count_nearby_population as count_nearby_population
 from cabas.matching.expressions import (
     MAX_EXTRA_GREAT_CIRCLE_KM,
     PathKm,
@@ -35,6 +36,8 @@ from cabas.routes.schedule import list_departures
 
 STORE = "store__"
 DROP_OFF = "approximate_"
+CITY_POPULATION = 150_000
+CITY_TRIAL_RADIUS_KM = 1.5
 
 
 class SortOrder(models.TextChoices):
@@ -68,18 +71,33 @@ def search_nearby(
     *, user: User, origin: Point, radius_km: float, options: SearchOptions
 ) -> SearchPage:
     distance_km = PathKm(origin, STORE)
-    conditions = [
-        build_bounding_box(origin, radius_km, STORE),
-        LessThanOrEqual(distance_km, radius_km),
-    ]
     trip_km = PathKm(origin, STORE, DROP_OFF) * ROAD_FACTOR
     sort_key = _choose_sort_key(options.sort, user, closeness=distance_km, extra_km=trip_km)
-    listings, next_cursor = _fetch_page(conditions, sort_key, options)
+    for trial_radius_km in _list_trial_radii(origin, radius_km, options):
+        conditions = [
+            build_bounding_box(origin, trial_radius_km, STORE),
+            LessThanOrEqual(distance_km, trial_radius_km),
+        ]
+        listings, next_cursor = _fetch_page(conditions, sort_key, options)
+        if next_cursor:
+            break
     offers = [
         (listing, estimate_nearby_offer(user=user, delivery=listing, origin=origin))
         for listing in listings
     ]
     return SearchPage(offers, next_cursor)
+
+
+def _list_trial_radii(origin: Point, radius_km: float, options: SearchOptions) -> list[float]:
+    """In a city, look close by first: a full page of the closest rows is the same at any radius."""
+    short_radius_km = CITY_TRIAL_RADIUS_KM + (options.cursor.sort_key if options.cursor else 0)
+    if (
+        options.sort == SortOrder.CLOSEST
+        and short_radius_km < radius_km
+        and count_nearby_population(origin) >= CITY_POPULATION
+    ):
+        return [short_radius_km, radius_km]
+    return [radius_km]
 
 
 def search_along_route(*, user: User, route: Route, options: SearchOptions) -> SearchPage:

@@ -1,8 +1,7 @@
-from datetime import datetime, tzinfo
+from copy import copy
+from datetime import tzinfo
 from typing import Any
-from uuid import UUID
 
-from django.core import signing
 from django.urls import path
 from django.utils import timezone
 from drf_spectacular.utils import extend_schema
@@ -32,24 +31,15 @@ MAX_RADIUS_KM = 50
 
 
 class CursorField(serializers.CharField):
-    """A `Cursor`, signed so that only well-formed values reach the query."""
-
-    signer = signing.Signer(salt="search-cursor")
-
-    @classmethod
-    def encode_cursor(cls, cursor: Cursor) -> str:
-        return cls.signer.sign_object(
-            [cursor.sort_key, cursor.window_start.isoformat(), str(cursor.id)]
-        )
-
-    def run_validation(self, *args: Any, **kwargs: Any) -> Cursor:
-        try:
-            sort_key, window_start, delivery_id = self.signer.unsign_object(
-                super().run_validation(*args, **kwargs)
-            )
-        except signing.BadSignature:
+    def to_internal_value(self, data: Any) -> Any:
+        parts = super().to_internal_value(data).split(",")
+        if len(parts) != len(Cursor._fields):
             self.fail("invalid")
-        return Cursor(sort_key, datetime.fromisoformat(window_start), UUID(delivery_id))
+        return Cursor(
+            FiniteFloatField().run_validation(parts[0]),
+            serializers.DateTimeField().run_validation(parts[1]),
+            serializers.UUIDField().run_validation(parts[2]),
+        )
 
 
 class SearchQuerySerializer(serializers.Serializer[Any]):
@@ -68,6 +58,10 @@ class SearchQuerySerializer(serializers.Serializer[Any]):
         required=False, help_text="Keep windows that start before this time."
     )
     cursor = CursorField(required=False)
+
+    def get_fields(self) -> dict[str, Any]:
+        """Copy the flat fields shallowly; the default deep copy constructs each one again."""
+        return {name: copy(field) for name, field in self._declared_fields.items()}
 
 
 class DeliveryOfferSerializer(DeliverySummarySerializer):
@@ -119,7 +113,7 @@ class DeliverySearchView(DelivererView):
         if cursor is None:
             return None
         url = self.request.build_absolute_uri()
-        return replace_query_param(url, "cursor", CursorField.encode_cursor(cursor))
+        return replace_query_param(url, "cursor", ",".join(map(str, cursor)))
 
 
 def get_origin(query: dict[str, Any]) -> Point:
