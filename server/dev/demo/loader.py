@@ -3,6 +3,7 @@ from django.db import transaction
 from cabas.accounts.models import User
 from dev.demo.accounts import EMAIL_DOMAIN, load_demo_accounts
 from dev.demo.deliveries import load_current_demo_orders, load_demo_history
+from dev.demo.notifications import load_demo_notifications
 from dev.demo.ratings import load_demo_ratings
 from dev.demo.rewards import load_demo_rewards
 from dev.demo.routes import load_demo_routes
@@ -21,6 +22,7 @@ def load_demo_data() -> None:
     load_demo_stores()
     load_demo_routes()
     load_demo_history()
+    load_demo_notifications()
     load_current_demo_orders()
     load_demo_ratings()
     load_demo_rewards()
