@@ -1,3 +1,10 @@
-export function ProfileScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+
+import { useUser } from '../../context/SessionContext';
+
+import { AgentProfile } from './AgentProfile';
+import { DelivererProfile } from './DelivererProfile';
+
+export function ProfileScreen(): ReactElement {
+  return useUser().role === 'deliverer' ? <DelivererProfile /> : <AgentProfile />;
 }

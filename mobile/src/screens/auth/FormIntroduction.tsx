@@ -1,0 +1,26 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Illustration, Text } from '../../components/ui';
+import { spacing } from '../../constants/theme';
+
+type FormIntroductionProps = { icon: LucideIcon; title: string; message: string };
+
+export function FormIntroduction({ icon, title, message }: FormIntroductionProps): ReactElement {
+  return (
+    <View style={styles.introduction}>
+      <Illustration icon={icon} size={104} />
+      <Text role="heading" variant="title" align="center">
+        {title}
+      </Text>
+      <Text tone="secondary" align="center">
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  introduction: { gap: spacing.sm, paddingHorizontal: spacing.sm, paddingBottom: spacing.sm },
+});
