@@ -4,7 +4,7 @@ from cabas.routes.services import Endpoint, create_route
 from dev.demo.accounts import OTHER_DELIVERER_NAMES, get_demo_user
 
 WEEKDAYS = [0, 1, 2, 3, 4]
-SATURDAY = 5
+WEDNESDAY_AND_SATURDAY = [2, 5]
 EVERY_DAY = list(range(7))
 
 OFFICE = Endpoint(postal_code="44000", address="1 rue de Valmy", lat=47.2135, lon=-1.5440)
@@ -26,10 +26,10 @@ def load_demo_routes() -> None:
     )
     create_route(
         user=camille,
-        name="Saturday pool",
+        name="Swimming pool",
         start=CITY_CENTRE,
         end=Endpoint(postal_code="44120"),
-        days=[SATURDAY],
+        days=WEDNESDAY_AND_SATURDAY,
         depart_time=time(9, 45),
     )
     commuters = zip(OTHER_DELIVERER_NAMES, COMMUTER_POSTAL_CODES, strict=True)

@@ -13,6 +13,7 @@ import { PressableScale } from '../ui/PressableScale';
 
 import type { Box } from './layout';
 import type { MapInsets } from './types';
+import { useMapColors } from './useMapColors';
 
 type MapControlsProps = {
   insets?: Partial<MapInsets>;
@@ -37,6 +38,7 @@ export function getControlsBox(mapWidth: number, insets: Partial<MapInsets> = {}
 export function MapControls({ insets = {}, onZoom, onRecenter }: MapControlsProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const colors = useMapColors();
   const controls = [
     { icon: Plus, label: t('map.zoomIn'), onPress: () => onZoom(ZOOM_FACTOR) },
     { icon: Minus, label: t('map.zoomOut'), onPress: () => onZoom(1 / ZOOM_FACTOR) },
@@ -46,7 +48,7 @@ export function MapControls({ insets = {}, onZoom, onRecenter }: MapControlsProp
     <View style={[styles.controls, { top: insets.top ?? 0, right: insets.right ?? 0 }]}>
       {controls.map(({ icon, label, onPress }) => (
         <PressableScale key={label} aria-label={label} onPress={onPress} style={styles.target}>
-          <View style={styles.circle}>
+          <View style={[styles.circle, { backgroundColor: colors.bubble }]}>
             <Icon icon={icon} size={18} />
           </View>
         </PressableScale>
@@ -55,7 +57,7 @@ export function MapControls({ insets = {}, onZoom, onRecenter }: MapControlsProp
   );
 }
 
-const useStyles = createStyles(({ colors, radius }) => ({
+const useStyles = createStyles(({ radius }) => ({
   controls: { position: 'absolute', zIndex: 5, margin: MARGIN },
   target: {
     width: MIN_TARGET_SIZE,
@@ -69,7 +71,6 @@ const useStyles = createStyles(({ colors, radius }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.full,
-    backgroundColor: colors.card,
     boxShadow: MARKER_SHADOW,
   },
 }));

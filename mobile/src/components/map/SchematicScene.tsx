@@ -5,6 +5,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useMapTowns } from '../../hooks/queries/towns';
 
 import { getControlsBox, MapControls } from './MapControls';
+import { ScaleBar } from './ScaleBar';
 import { SchematicDrawing } from './SchematicDrawing';
 import { SchematicMarker } from './SchematicMarker';
 import { TownLabel } from './TownLabel';
@@ -85,6 +86,7 @@ export function SchematicScene({ size, ...props }: MapViewProps & { size: Size }
       {placedMarkers.map((placed) => (
         <SchematicMarker key={placed.marker.id} {...placed} onPress={onMarkerPress} />
       ))}
+      {onPress && <ScaleBar camera={camera} lat={focusBounds.north} />}
       {isInteractive && (
         <MapControls
           insets={insets}

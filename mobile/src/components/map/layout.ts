@@ -59,7 +59,9 @@ export function placeLabels(
 
   for (const { town, point } of candidates) {
     const fontSize = town.population >= CITY_POPULATION ? 14 : 12;
-    const box = listLabelBoxes(point, town.name, fontSize).find(isFree);
+    const boxes = listLabelBoxes(point, town.name, fontSize);
+    // Pushing a label in from the edge would put it over another town's cell.
+    const box = boxes[0] && isInside(boxes[0], viewport) ? boxes.find(isFree) : undefined;
     if (box && labels.length < maxCount) {
       labels.push({ key: `${town.name},${town.lat}`, text: town.name, fontSize, box });
     }

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { OfflineBanner } from '../../components/data/OfflineBanner';
+import { QueryError } from '../../components/data/QueryError';
 import { Screen, TabHeader } from '../../components/navigation';
 import { HeaderActions } from '../../components/navigation/HeaderActions';
 import { useUser } from '../../context/SessionContext';
@@ -33,11 +34,13 @@ export function HomeScreen({
   const scope: SearchScope | null = route ? { kind: 'route', routeId: route.id } : (origin ?? null);
   const search = useDeliverySearch(scope, filters);
   const needsOrigin = !route && origin === null;
+  const loadingError = search.data ? null : search.error;
+  const hasMap = !needsOrigin && !loadingError;
   const selectRoute = (routeId?: string) => navigation.setParams({ routeId });
 
   return (
     <Screen
-      scroll={needsOrigin}
+      scroll={!hasMap}
       banner={<OfflineBanner updatedAt={search.dataUpdatedAt} />}
       header={
         <TabHeader title={t('home.greeting', { firstName })} actions={<HeaderActions />}>
@@ -53,12 +56,12 @@ export function HomeScreen({
         </TabHeader>
       }
     >
-      {needsOrigin ? (
-        <>
-          <HomeNotices />
-          <OriginPicker control={originControl} />
-        </>
-      ) : (
+      {!hasMap && <HomeNotices />}
+      {needsOrigin && <OriginPicker control={originControl} />}
+      {!needsOrigin && loadingError && (
+        <QueryError error={loadingError} onRetry={() => void search.refetch()} />
+      )}
+      {hasMap && (
         <SearchResults
           search={search}
           scope={scope}

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 
 import { DeliveryCard } from '../../components/cards/DeliveryCard';
 import { PagedList } from '../../components/data/PagedList';
+import { useRefreshControl } from '../../components/navigation';
 import { spacing } from '../../constants/theme';
 import type { DeliveryOffer, DeliverySearch, SearchScope } from '../../hooks/queries/search';
 
@@ -23,6 +24,7 @@ export function OfferList({ search, scope, deliveries, empty }: OfferListProps):
   const { t } = useTranslation();
   const navigation = useNavigation();
   const SheetScrollView = useBottomSheetScrollableCreator();
+  const refreshControl = useRefreshControl(search.refetch);
   const bestGainId = findBestGainId(deliveries);
   const routeId = scope?.kind === 'route' ? scope.routeId : undefined;
   const { lat, lon } = scope && scope.kind !== 'route' ? scope : { lat: null, lon: null };
@@ -53,6 +55,12 @@ export function OfferList({ search, scope, deliveries, empty }: OfferListProps):
       empty={empty}
       ListHeaderComponent={HomeNotices}
       renderScrollComponent={SheetScrollView}
+      refreshControl={refreshControl}
+      // On Android the sheet's scroll view builds its own refresh control from these props.
+      overrideProps={{
+        refreshing: refreshControl?.props.refreshing,
+        onRefresh: refreshControl?.props.onRefresh,
+      }}
       contentContainerStyle={styles.content}
     />
   );

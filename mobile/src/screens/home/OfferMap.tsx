@@ -10,7 +10,7 @@ import type { Route } from '../../hooks/queries/routes';
 import { SEARCH_RADIUS_KM, type DeliveryOffer, type SearchScope } from '../../hooks/queries/search';
 import { formatMoney } from '../../utils/money';
 
-import { listBestTipsByStore } from './offers';
+import { listFirstByStore } from './offers';
 
 type OfferMapProps = {
   scope: SearchScope | null;
@@ -34,7 +34,7 @@ export function OfferMap({
   const origin = scope?.kind === 'route' ? null : scope;
   const { markers, lines } = buildRouteShapes(route ?? {});
   if (origin) markers.push({ id: 'origin', kind: 'currentPosition', position: origin });
-  const tips = listBestTipsByStore(deliveries).map(({ store, tipCents }): MapMarker => ({
+  const tips = listFirstByStore(deliveries).map(({ store, tipCents }): MapMarker => ({
     id: store.id,
     kind: 'tip',
     position: store,

@@ -8,15 +8,12 @@ export function findBestGainId(deliveries: DeliveryOffer[]): string | undefined 
   return best && secondBest && best.offer.netGainCents > 0 ? best.id : undefined;
 }
 
-/** Returns each store's delivery with the highest tip, in the order of the stores' first rows. */
-export function listBestTipsByStore(deliveries: DeliveryOffer[]): DeliveryOffer[] {
-  const bestByStore = new Map<string, DeliveryOffer>();
+export function listFirstByStore(deliveries: DeliveryOffer[]): DeliveryOffer[] {
+  const firstByStore = new Map<string, DeliveryOffer>();
   for (const delivery of deliveries) {
-    if (delivery.tipCents > (bestByStore.get(delivery.store.id)?.tipCents ?? 0)) {
-      bestByStore.set(delivery.store.id, delivery);
-    }
+    if (!firstByStore.has(delivery.store.id)) firstByStore.set(delivery.store.id, delivery);
   }
-  return [...bestByStore.values()];
+  return [...firstByStore.values()];
 }
 
 export function moveStoreFirst(deliveries: DeliveryOffer[], storeId: string): DeliveryOffer[] {
