@@ -23,6 +23,7 @@ export function NativeMap(props: MapViewProps): ReactElement {
   const { markers, lines = [], insets, isInteractive = false, onPress, onMarkerPress } = props;
   const { isDark } = useTheme();
   const colors = useMapColors();
+  const isTouchable = isInteractive || Boolean(onPress ?? onMarkerPress);
   const bounds = getFocusBounds(props);
   // The map adds its own `mapPadding`, which holds the insets.
   const edgePadding = getFocusPadding({ ...props, insets: undefined });
@@ -60,7 +61,7 @@ export function NativeMap(props: MapViewProps): ReactElement {
     <View
       aria-label={props.accessibilityLabel}
       onLayout={({ nativeEvent }) => setHasSize(nativeEvent.layout.height > 0)}
-      style={[styles.container, !isInteractive && !onPress && styles.inert, props.style]}
+      style={[styles.container, !isTouchable && styles.inert, props.style]}
     >
       <PlatformMap
         ref={mapRef}

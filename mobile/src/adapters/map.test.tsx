@@ -11,7 +11,12 @@ import { MapView } from './map';
 jest.mock('react-native-maps/src/specs/NativeAirMapsModule', () => ({}));
 jest.mock('expo-constants', () => ({ __esModule: true, default: { expoConfig: { extra: {} } } }));
 
-const TIP: MapMarker = { id: 'store-1', kind: 'tip', label: '€6.00', position: { lat: 47, lon: -1 } };
+const TIP: MapMarker = {
+  id: 'store-1',
+  kind: 'tip',
+  label: '€6.00',
+  position: { lat: 47, lon: -1 },
+};
 
 async function renderMap(hasAndroidMapsKey: boolean, props: Partial<MapViewProps> = {}) {
   Object.assign(Constants.expoConfig!, { extra: { hasAndroidMapsKey } });

@@ -31,7 +31,7 @@ class Estimate(NamedTuple):
 
 def estimate_minutes(km: float, start: Point, end: Point) -> float:
     """Return the time to drive `km` road km, slower the more people live near the two ends."""
-    population = sqrt(_count_nearby_population(start) * _count_nearby_population(end))
+    population = sqrt(count_nearby_population(start) * count_nearby_population(end))
     congestion_factor: float = (population / REFERENCE_POPULATION) ** POPULATION_EXPONENT
     free_flow_minutes: float = FIRST_KM_MINUTES * km**KM_EXPONENT
     return free_flow_minutes * congestion_factor
@@ -60,7 +60,8 @@ def _sum_road_km(*points: Point) -> float:
 
 
 @lru_cache(maxsize=32_768)
-def _count_nearby_population(point: Point) -> int:
+def count_nearby_population(point: Point) -> int:
+    """Return the population of the towns centred within `POPULATION_RADIUS_KM` of `point`."""
     lat_span = POPULATION_RADIUS_KM / KM_PER_LATITUDE_DEGREE
     lon_span = lat_span / max(cos(radians(point.lat)), MIN_LATITUDE_COSINE)
     area = Area(
@@ -72,3 +73,6 @@ def _count_nearby_population(point: Point) -> int:
         if measure_great_circle_km(point, town.centre) <= POPULATION_RADIUS_KM
     )
     return max(population, MIN_POPULATION)
+
+
+_count_nearby_population = count_nearby_population

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { buildPage, mockApi, renderWithProviders } from '../../../test';
@@ -57,7 +58,9 @@ test('reports the position under a tap', async () => {
   const onPress = jest.fn();
   await renderMap({ onPress, markers: [{ ...TIP, kind: 'pin' }] });
 
-  act(() => fireGestureHandler(getByGestureTestId('map-tap'), [{ x: 200, y: 200 }]));
+  act(() =>
+    fireGestureHandler(getByGestureTestId('map-tap'), [{ state: State.ACTIVE, x: 200, y: 200 }]),
+  );
 
   expect(onPress).toHaveBeenCalledWith({ lat: expect.closeTo(47.2), lon: expect.closeTo(-1.55) });
 });

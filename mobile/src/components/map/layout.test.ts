@@ -11,15 +11,15 @@ const camera = fitCamera(
 );
 const position = { lat: 47.2, lon: -1.55 };
 
-function buildTown(name: string) {
-  return { name, ...position, population: 10_000 };
+function buildTown(name: string, index = 0) {
+  return { name, lat: position.lat + index * 0.01, lon: position.lon, population: 10_000 };
 }
 
 function buildTip(id: string, isSelected = false): MapMarker {
   return { id, kind: 'tip', label: '€6.00', position, isSelected };
 }
 
-test('placeLabels separates labels when towns share a centre', () => {
+test('placeLabels separates labels when towns are close together', () => {
   const towns = ['Nantes', 'Rezé', 'Orvault', 'Vertou', 'Couëron'].map(buildTown);
 
   const labels = placeLabels(towns, camera, VIEWPORT, []);

@@ -6,12 +6,16 @@ import { StyleSheet } from 'react-native';
 import { Notice } from '../../components/ui';
 import { spacing } from '../../constants/theme';
 import { useUser } from '../../context/SessionContext';
+import { useMyDeliveries } from '../../hooks/queries/deliveries';
+
+import { InProgressShortcut } from './InProgressShortcut';
 
 /** What comes before the search results: a suspension, and the deliveries in progress. */
 export function HomeNotices(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { status, suspensionReason } = useUser();
+  const deliveries = useMyDeliveries('in_progress').data?.results ?? [];
 
   return (
     <>
@@ -24,6 +28,9 @@ export function HomeNotices(): ReactElement {
           style={styles.item}
         />
       )}
+      {deliveries.map((delivery) => (
+        <InProgressShortcut key={delivery.id} delivery={delivery} style={styles.item} />
+      ))}
     </>
   );
 }
