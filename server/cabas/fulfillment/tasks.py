@@ -89,7 +89,7 @@ def _expire_delivery(delivery: Delivery) -> None:
         delivery.status == DeliveryStatus.READY and delivery.store_closed_reported_at is None
     )
     apply_transition(delivery=delivery, event_type=EventType.EXPIRED, actor=None)
-    if was_collectable:
+    if was_collectable and delivery.deliverer_id:
         LateCancellation.objects.create(deliverer_id=delivery.deliverer_id, delivery=delivery)
     send_recipient_sms(deliveries=[delivery], template=EXPIRED_SMS)
     notify_deliverer(delivery=delivery, kind=NotificationKind.BOOKING_EXPIRED)

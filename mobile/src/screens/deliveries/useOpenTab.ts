@@ -7,9 +7,9 @@ type OpenTab = <Name extends keyof DelivererTabParamList>(
   params?: DelivererTabParamList[Name],
 ) => void;
 
-/** Returns a function that closes the stacked screens and shows a bottom tab. */
+/** Returns a function that closes the stacked screens and shows a bottom tab with its filters. */
 export function useOpenTab(): OpenTab {
   const navigation = useNavigation();
   return (screen, params) =>
-    navigation.dispatch(StackActions.popTo('DelivererTabs', { screen, params }));
+    navigation.dispatch(StackActions.popTo('DelivererTabs', { screen, params, merge: true }));
 }
