@@ -21,7 +21,7 @@ from cabas.deliveries.models import (
     DeliveryStatus,
 )
 from cabas.geography.distance import ROAD_FACTOR, Point, measure_great_circle_km
-from cabas.geography.travel import _count_nearby_population as count_nearby_population
+from cabas.geography.travel import count_nearby_population
 from cabas.matching.expressions import (
     MAX_EXTRA_GREAT_CIRCLE_KM,
     PathKm,
