@@ -20,7 +20,25 @@ WEIGHT_CLASS_BY_WORD = {
 YES_WORDS = {"yes", "y", "true", "oui", "o", "vrai", "x", "1"}
 NO_WORDS = {"no", "n", "false", "non", "faux", "0"}
 
-DATE_FORMATS = ("%d/%m/%y", "%d/%m/%Y", "%Y/%m/%d", "%d/%b/%y", "%d/%b/%Y", "%d/%B/%Y")
+MONTH_NAMES = (
+    "january jan janvier janv",
+    "february feb fevrier fevr fev",
+    "march mar mars",
+    "april apr avril avr",
+    "may mai",
+    "june jun juin",
+    "july jul juillet juil",
+    "august aug aout",
+    "september sep sept septembre",
+    "october oct octobre",
+    "november nov novembre",
+    "december dec decembre",
+)
+MONTH_BY_NAME = {
+    name: str(month) for month, names in enumerate(MONTH_NAMES, start=1) for name in names.split()
+}
+
+DATE_FORMATS = ("%d/%m/%y", "%d/%m/%Y", "%Y/%m/%d")
 TIME_FORMATS = ("%H:%M", "%H:%M:%S", "%HH%M", "%HH", "%I:%M%p", "%I:%M:%S%p", "%I%p")
 DATE_THEN_TIME = re.compile(r"(.+[-/. ]\d+)[ T](\d{1,2} ?[:hH].*)")
 ISO_WITH_OFFSET = re.compile(r"2\d{3}-\d\d-\d\d[ T][\d:.]+(Z|[+-][\d:]+)")
@@ -76,8 +94,11 @@ def parse_date(text: str) -> date | None:
     """Read a day-first or ISO date. A spreadsheet may append midnight to it."""
     if not text:
         return None
-    separated = re.sub(r"[-. ]", "/", re.sub(r"[ T]0?0:00(:00)?$", "", text))
-    parsed = _parse_with_formats(separated, DATE_FORMATS)
+    parts = re.split(r"[-/., ]+", re.sub(r"[ T]0?0:00(:00)?$", "", text))
+    if normalize_word(parts[0]) in MONTH_BY_NAME:  # "March 2, 2027"
+        parts[:2] = reversed(parts[:2])
+    digits = [MONTH_BY_NAME.get(normalize_word(part), part) for part in parts]
+    parsed = _parse_with_formats("/".join(digits), DATE_FORMATS)
     if parsed is None or parsed.year not in PLAUSIBLE_YEARS:
         raise CellError(_("Write the date with the day first, such as 31/01/2027."))
     return parsed.date()
