@@ -9,8 +9,6 @@ from cabas.core.spreadsheets import Cell
 from cabas.order_import.columns import COLUMNS
 from cabas.stores.models import Store
 
-# In a range that the French regulator reserves for fiction.
-EXAMPLE_PHONE = "06 39 98 12 34"
 
 
 def build_template_rows(*, store: Store) -> list[list[Cell]]:
@@ -19,7 +17,7 @@ def build_template_rows(*, store: Store) -> list[list[Cell]]:
     example: dict[str, Cell] = {
         "order_ref": _("EXAMPLE-1"),
         "recipient_name": "Léa Moreau",
-        "recipient_phone": EXAMPLE_PHONE,
+        "recipient_phone": "06 12 34 56 78",
         "address": "8 rue des Tilleuls",
         "postal_code": store.postal_code,
         "town": store.town,

@@ -1,3 +1,93 @@
-export function StoreScreen(): null {
-  return null;
+import { useNavigation } from '@react-navigation/native';
+import Euro from 'lucide-react-native/icons/euro';
+import FileUp from 'lucide-react-native/icons/file-up';
+import Package from 'lucide-react-native/icons/package';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { StatCard } from '../../components/cards/StatCard';
+import { OfflineBanner } from '../../components/data/OfflineBanner';
+import { Screen, TabHeader } from '../../components/navigation';
+import { HeaderActions } from '../../components/navigation/HeaderActions';
+import { Avatar, ListRow, RowGroup, SectionTitle, Text } from '../../components/ui';
+import { spacing } from '../../constants/theme';
+import { useStatement, useStoreProfile } from '../../hooks/queries/store';
+import { formatMoney } from '../../utils/money';
+import { formatNumber } from '../../utils/numbers';
+import { AccountMenu } from '../profile/AccountMenu';
+
+import { getCurrentMonth } from './statement/months';
+
+export function StoreScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const profile = useStoreProfile();
+  const statement = useStatement(getCurrentMonth());
+  const store = profile.data;
+
+  return (
+    <Screen
+      header={
+        <TabHeader title={t('store.profile.title')} actions={<HeaderActions />}>
+          {store && (
+            <View style={styles.hero}>
+              <Avatar name={store.name} size={60} onHeader />
+              <View style={styles.heroTexts}>
+                <Text variant="section" tone="onPrimary">
+                  {store.name}
+                </Text>
+                <Text variant="small" tone="onPrimary">
+                  {t(`deliveries.storeCategory.${store.category}`)}
+                </Text>
+                <Text variant="small" tone="onPrimary">
+                  {store.address}, {store.postalCode} {store.town}
+                </Text>
+              </View>
+            </View>
+          )}
+        </TabHeader>
+      }
+      banner={<OfflineBanner updatedAt={statement.dataUpdatedAt} />}
+      onRefresh={() => Promise.all([profile.refetch(), statement.refetch()])}
+    >
+      <SectionTitle title={t('store.profile.thisMonth')} />
+      <View style={styles.stats}>
+        <StatCard
+          icon={Package}
+          label={t('store.profile.deliveries')}
+          value={statement.data ? formatNumber(statement.data.deliveryCount, 0) : '–'}
+        />
+        <StatCard
+          icon={Euro}
+          tone="success"
+          label={t('store.statement.tipsOwed')}
+          value={statement.data ? formatMoney(statement.data.totalCents) : '–'}
+        />
+      </View>
+      <RowGroup>
+        <ListRow
+          icon={ReceiptText}
+          tone="success"
+          title={t('store.statement.title')}
+          onPress={() => navigation.navigate('Statement')}
+        />
+        <ListRow
+          icon={FileUp}
+          tone="accent"
+          title={t('orderImport.title')}
+          onPress={() => navigation.navigate('ImportOrders')}
+        />
+      </RowGroup>
+      <SectionTitle title={t('store.profile.account')} />
+      <AccountMenu />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  hero: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingBottom: spacing.xs },
+  heroTexts: { flex: 1 },
+  stats: { flexDirection: 'row', gap: spacing.md },
+});

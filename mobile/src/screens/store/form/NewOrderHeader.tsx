@@ -1,0 +1,26 @@
+import { useNavigation } from '@react-navigation/native';
+import FileUp from 'lucide-react-native/icons/file-up';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { TabHeader } from '../../../components/navigation';
+import { Button } from '../../../components/ui';
+
+export function NewOrderHeader(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <TabHeader
+      title={t('store.form.newTitle')}
+      actions={
+        <Button
+          compact
+          variant="onPrimaryText"
+          icon={FileUp}
+          label={t('orderImport.shortTitle')}
+          onPress={() => navigation.navigate('ImportOrders')}
+        />
+      }
+    />
+  );
+}

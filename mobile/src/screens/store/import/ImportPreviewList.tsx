@@ -1,0 +1,56 @@
+import { FlashList } from '@shopify/flash-list';
+import type { TFunction } from 'i18next';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { ListRow, RowGroupItem } from '../../../components/ui';
+import type { ListRowProps } from '../../../components/ui/ListRow';
+import { spacing } from '../../../constants/theme';
+import type { ImportPreview } from '../../../hooks/queries/store';
+import { formatWindow } from '../../../utils/dates';
+import { formatMoney } from '../../../utils/money';
+
+import { ImportSummary } from './ImportSummary';
+
+function buildErrorRows(t: TFunction, { rowErrors }: ImportPreview): ListRowProps[] {
+  return rowErrors.map(({ row, column, value, message }) => ({
+    icon: CircleAlert,
+    tone: 'error',
+    title: [t('orderImport.row', { row }), column].filter(Boolean).join(' · '),
+    subtitle: value ? `${t('orderImport.cellValue', { value })}\n${message}` : message,
+  }));
+}
+
+function buildOrderRows(t: TFunction, { orders, timeZone }: ImportPreview): ListRowProps[] {
+  return orders.map((order) => ({
+    title: `${order.orderRef} · ${order.recipientName}`,
+    subtitle: [
+      formatWindow(order.windowStart, order.windowEnd, timeZone),
+      `${order.postalCode} ${order.town} · ${t('deliveries.bags', { count: order.bags })}`,
+    ].join('\n'),
+    value: formatMoney(order.tipCents),
+  }));
+}
+
+/** The file's errors if it has any, else its orders. */
+export function ImportPreviewList({ preview }: { preview: ImportPreview }): ReactElement {
+  const { t } = useTranslation();
+  const rows = preview.errorCount > 0 ? buildErrorRows(t, preview) : buildOrderRows(t, preview);
+
+  return (
+    <FlashList
+      data={rows}
+      ListHeaderComponent={<ImportSummary preview={preview} />}
+      renderItem={({ item, index }) => (
+        <RowGroupItem isFirst={index === 0} isLast={index === rows.length - 1}>
+          <ListRow {...item} />
+        </RowGroupItem>
+      )}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ content: { padding: spacing.lg } });
