@@ -37,7 +37,9 @@ export function createQueryClient(): QueryClient {
         retry: false,
         staleTime: STALE_TIME_MS,
         gcTime: CACHE_MAX_AGE_MS,
-        refetchOnReconnect: true,
+        // Live events are missed while the app is offline or in the background.
+        refetchOnReconnect: 'always',
+        refetchOnWindowFocus: 'always',
       },
       mutations: { networkMode: 'always', retry: false },
     },
