@@ -45,10 +45,10 @@ const config: ExpoConfig = {
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: PRIMARY_COLOR },
     allowBackup: false,
     googleServicesFile: process.env.CABAS_GOOGLE_SERVICES_FILE,
+    // WRITE_EXTERNAL_STORAGE stays: expo-image-picker needs it for the camera before Android 10.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
   },
   plugins: [

@@ -30,7 +30,10 @@ export async function restartWithoutServer(app: App): Promise<() => Promise<void
 /** Sends the app to the background or brings it back, as react-native-web's `AppState` sees it. */
 export async function setAppVisibility(app: App, value: 'hidden' | 'visible'): Promise<void> {
   await app.page.evaluate((visibilityState) => {
-    Object.defineProperty(document, 'visibilityState', { value: visibilityState, configurable: true });
+    Object.defineProperty(document, 'visibilityState', {
+      value: visibilityState,
+      configurable: true,
+    });
     document.dispatchEvent(new Event('visibilitychange'));
   }, value);
 }

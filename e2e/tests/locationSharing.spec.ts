@@ -1,8 +1,19 @@
-import { callApi, createAgent, createDeliverer, createOrder, createStore, expect, test } from '../support';
+import {
+  callApi,
+  createAgent,
+  createDeliverer,
+  createOrder,
+  createStore,
+  expect,
+  test,
+} from '../support';
 import { openActiveDelivery } from '../support/activeDelivery';
 import { setAppVisibility } from '../support/lifecycle';
 
-test('the location task stops when an agent ends the delivery while the app is in the background', async ({ openApp, t }) => {
+test('the location task stops when an agent ends the delivery while the app is in the background', async ({
+  openApp,
+  t,
+}) => {
   const store = await createStore();
   const deliverer = await createDeliverer();
   const order = await createOrder({ store, deliverer, status: 'collected' });

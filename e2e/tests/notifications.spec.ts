@@ -4,7 +4,10 @@ import { setAppVisibility } from '../support/lifecycle';
 
 const LIVE_UPDATE_TIMEOUT_MS = 2_000;
 
-test("a store's action reaches the deliverer's open screen within two seconds", async ({ openApp, t }) => {
+test("a store's action reaches the deliverer's open screen within two seconds", async ({
+  openApp,
+  t,
+}) => {
   const store = await createStore();
   const deliverer = await createDeliverer();
   const order = await createOrder({ store, deliverer, status: 'booked' });
@@ -17,7 +20,10 @@ test("a store's action reaches the deliverer's open screen within two seconds", 
   await expect(app.getByText('Ready for pickup')).toBeVisible({ timeout: LIVE_UPDATE_TIMEOUT_MS });
 });
 
-test('a cancellation whose events were lost shows on return to the foreground', async ({ openApp, t }) => {
+test('a cancellation whose events were lost shows on return to the foreground', async ({
+  openApp,
+  t,
+}) => {
   const store = await createStore();
   const deliverer = await createDeliverer();
   const order = await createOrder({ store, deliverer, status: 'booked' });
@@ -40,7 +46,9 @@ test('a tap on a push opens its delivery and clears the counter', async ({ openA
   const store = await createStore();
   const account = await createDeliverer();
   const order = await createOrder({ store, deliverer: account, status: 'ready' });
-  const { results } = await callApi<{ results: [{ id: string }] }>('GET', '/notifications', { account });
+  const { results } = await callApi<{ results: [{ id: string }] }>('GET', '/notifications', {
+    account,
+  });
   const app = await openApp({ account, position: store });
   await expect(app.getButton('Notifications, 1 unread')).toBeVisible();
 

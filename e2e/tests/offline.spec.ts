@@ -1,10 +1,21 @@
-import { callApi, createDeliverer, createOrder, createStore, expect, holdRequests, setOffline, test } from '../support';
+import {
+  callApi,
+  createDeliverer,
+  createOrder,
+  createStore,
+  expect,
+  holdRequests,
+  setOffline,
+  test,
+} from '../support';
 import { openActiveDelivery } from '../support/activeDelivery';
 import { readStorage, restartWithoutServer, waitForPersistedText } from '../support/lifecycle';
 
 const OFFLINE_BANNER = /^Offline/;
 
-test('airplane mode shows the cached Home under the banner and disables Book until it ends', async ({ openApp }) => {
+test('airplane mode shows the cached Home under the banner and disables Book until it ends', async ({
+  openApp,
+}) => {
   const store = await createStore();
   await createOrder({ store });
   const app = await openApp({ account: await createDeliverer(), position: store });
@@ -51,10 +62,15 @@ test('a booking whose connection dropped is not replayed after a restart', async
   await restoreServer();
   await expect(app.getByText(OFFLINE_BANNER)).toBeHidden();
 
-  expect(await callApi('GET', `/deliveries/${order.id}`, { account })).toMatchObject({ status: 'open' });
+  expect(await callApi('GET', `/deliveries/${order.id}`, { account })).toMatchObject({
+    status: 'open',
+  });
 });
 
-test('the address of a collected order survives an offline restart, in the secure store only', async ({ openApp, t }) => {
+test('the address of a collected order survives an offline restart, in the secure store only', async ({
+  openApp,
+  t,
+}) => {
   const store = await createStore();
   const deliverer = await createDeliverer();
   const order = await createOrder({ store, deliverer, status: 'collected' });

@@ -1,4 +1,14 @@
-import { type Account, type App, callApi, createDeliverer, createOrder, createStore, expect, setOffline, test } from '../support';
+import {
+  type Account,
+  type App,
+  callApi,
+  createDeliverer,
+  createOrder,
+  createStore,
+  expect,
+  setOffline,
+  test,
+} from '../support';
 import { openActiveDelivery } from '../support/activeDelivery';
 import { readStorage, waitForPersistedText } from '../support/lifecycle';
 
@@ -8,7 +18,9 @@ async function submitLogin(app: App, account: Account): Promise<void> {
   await app.getButton('Log in').click();
 }
 
-test('the next user of the phone gets nothing of a user who logged out offline', async ({ openApp }) => {
+test('the next user of the phone gets nothing of a user who logged out offline', async ({
+  openApp,
+}) => {
   const store = await createStore();
   const firstUser = await createDeliverer();
   const order = await createOrder({ store, deliverer: firstUser, status: 'collected' });
@@ -31,7 +43,10 @@ test('the next user of the phone gets nothing of a user who logged out offline',
   }
 });
 
-test('a token revoked during a delivery leads to Login, then back to the delivery', async ({ openApp, t }) => {
+test('a token revoked during a delivery leads to Login, then back to the delivery', async ({
+  openApp,
+  t,
+}) => {
   const store = await createStore();
   const deliverer = await createDeliverer();
   const order = await createOrder({ store, deliverer, status: 'collected' });

@@ -6,7 +6,12 @@ import { i18n } from '../src/locales/i18n';
 
 // The first render of a file loads React Native's components, which is slow on a busy machine.
 configure({ asyncUtilTimeout: 10_000 });
+
+// React Query and FlashList update state from their own timers, which no test can wrap in `act`.
 notifyManager.setNotifyFunction((notify) => act(notify));
+const requestFrame = globalThis.requestAnimationFrame;
+globalThis.requestAnimationFrame = (callback) =>
+  requestFrame((time) => act(() => void callback(time)));
 
 beforeEach(async () => {
   onlineManager.setOnline(true);

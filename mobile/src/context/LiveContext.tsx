@@ -24,7 +24,7 @@ export function LiveProvider({ children }: PropsWithChildren): ReactElement {
   const isAppActive = useIsAppActive();
   const isOffline = useIsOffline();
   const [isConnected, setIsConnected] = useState(false);
-  const shouldConnect = user?.status !== 'pending_phone' && isAppActive && !isOffline;
+  const shouldConnect = user?.status !== 'pending_phone' && isAppActive;
 
   useEffect(() => {
     if (!token || !shouldConnect) return;
@@ -45,7 +45,7 @@ export function LiveProvider({ children }: PropsWithChildren): ReactElement {
     });
   }, [queryClient, shouldConnect, token]);
 
-  return <LiveContext value={isConnected}>{children}</LiveContext>;
+  return <LiveContext value={isConnected && !isOffline}>{children}</LiveContext>;
 }
 
 export function useIsLiveConnected(): boolean {

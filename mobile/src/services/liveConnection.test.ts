@@ -1,3 +1,5 @@
+import { onlineManager } from '@tanstack/react-query';
+
 import { httpClient } from './httpClient';
 import { openLiveConnection } from './liveConnection';
 
@@ -63,6 +65,15 @@ test('reconnects after the server closes the socket', () => {
   socket.onclose?.({ code: 1006 });
 
   jest.advanceTimersByTime(1_000);
+
+  expect(FakeSocket.instances).toHaveLength(2);
+});
+
+test('reconnects without delay when the app is back online', () => {
+  onlineManager.setOnline(false);
+  socket.onclose?.({ code: 1006 });
+
+  onlineManager.setOnline(true);
 
   expect(FakeSocket.instances).toHaveLength(2);
 });

@@ -1,3 +1,4 @@
+import { onlineManager } from '@tanstack/react-query';
 import { z } from 'zod';
 
 import { httpClient } from './httpClient';
@@ -28,6 +29,8 @@ export function openLiveConnection(token: string, listeners: LiveListeners): () 
   let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
 
   function connect(): void {
+    clearTimeout(reconnectTimer);
+    reconnectTimer = undefined;
     socket = new WebSocket(url);
     isAwaitingReply = true;
     heartbeatTimer = setInterval(checkHeartbeat, HEARTBEAT_INTERVAL_MS);
@@ -73,5 +76,14 @@ export function openLiveConnection(token: string, listeners: LiveListeners): () 
   }
 
   connect();
-  return disconnect;
+  const unsubscribeFromNetwork = onlineManager.subscribe((isOnline) => {
+    if (!isOnline) return;
+    if (reconnectTimer) connect();
+    else if (!isAwaitingReply) checkHeartbeat();
+  });
+
+  return () => {
+    unsubscribeFromNetwork();
+    disconnect();
+  };
 }

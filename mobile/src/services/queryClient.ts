@@ -37,8 +37,8 @@ export function createQueryClient(): QueryClient {
         retry: false,
         staleTime: STALE_TIME_MS,
         gcTime: CACHE_MAX_AGE_MS,
-        // Live events are missed while the app is offline or in the background.
-        refetchOnReconnect: 'always',
+        refetchOnReconnect: true,
+        // Live events are missed while the app is in the background.
         refetchOnWindowFocus: 'always',
       },
       mutations: { networkMode: 'always', retry: false },
