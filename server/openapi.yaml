@@ -2494,6 +2494,141 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /wallet:
+    get:
+      operationId: walletRetrieve
+      tags:
+      - wallet
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Wallet'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /wallet/bank-account:
+    put:
+      operationId: walletBankAccountUpdate
+      description: Add the bank account, or replace it, which needs `password`.
+      tags:
+      - wallet
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SaveBankAccountRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BankAccount'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /wallet/transactions:
+    get:
+      operationId: walletTransactionsList
+      description: Newest first.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - wallet
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedWalletTransactionList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /wallet/transactions/{transactionId}:
+    get:
+      operationId: walletTransactionsRetrieve
+      parameters:
+      - in: path
+        name: transactionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - wallet
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WalletTransaction'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /wallet/withdrawals:
+    post:
+      operationId: walletWithdrawalsCreate
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+        description: Repeating a request with the same key returns the object of the
+          first one.
+      tags:
+      - wallet
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/WithdrawalRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WalletTransaction'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
 components:
   schemas:
     ActionReasonRequest:
@@ -2874,6 +3009,21 @@ components:
       - role
       - status
       - storeName
+    BankAccount:
+      type: object
+      properties:
+        maskedIban:
+          type: string
+        holderName:
+          type: string
+        verifiedAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - holderName
+      - maskedIban
+      - verifiedAt
     BlockingDelivery:
       type: object
       properties:
@@ -4363,6 +4513,20 @@ components:
           type: string
           format: uri
           nullable: true
+    PaginatedWalletTransactionList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/WalletTransaction'
+        next:
+          type: string
+          format: uri
+          nullable: true
     PasswordChangeRequest:
       type: object
       properties:
@@ -4464,6 +4628,23 @@ components:
           description: HH:mm in Europe/Paris.
         alertsEnabled:
           type: boolean
+    Payout:
+      type: object
+      properties:
+        maskedIban:
+          type: string
+        sentAt:
+          type: string
+          format: date-time
+          nullable: true
+        settledAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - maskedIban
+      - sentAt
+      - settledAt
     Person:
       type: object
       properties:
@@ -4763,6 +4944,23 @@ components:
       - end
       - name
       - start
+    SaveBankAccountRequest:
+      type: object
+      properties:
+        iban:
+          type: string
+          minLength: 1
+          maxLength: 80
+        holderName:
+          type: string
+          minLength: 1
+          maxLength: 70
+        password:
+          type: string
+          maxLength: 128
+      required:
+      - holderName
+      - iban
     Session:
       type: object
       properties:
@@ -5052,6 +5250,79 @@ components:
           maxLength: 6
       required:
       - code
+    Wallet:
+      type: object
+      properties:
+        balanceCents:
+          type: integer
+        pendingTipsCents:
+          type: integer
+        bankAccount:
+          allOf:
+          - $ref: '#/components/schemas/BankAccount'
+          nullable: true
+      required:
+      - balanceCents
+      - bankAccount
+      - pendingTipsCents
+    WalletTransaction:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - tip
+          - referral_bonus
+          - withdrawal
+          - adjustment
+          type: string
+        status:
+          enum:
+          - pending
+          - available
+          - paid
+          - failed
+          type: string
+        amountCents:
+          type: integer
+          description: Negative for a debit.
+        createdAt:
+          type: string
+          format: date-time
+        deliveryId:
+          type: string
+          format: uuid
+          nullable: true
+        storeName:
+          type: string
+          nullable: true
+        reason:
+          type: string
+          description: The agent's reason for an adjustment.
+        payout:
+          allOf:
+          - $ref: '#/components/schemas/Payout'
+          nullable: true
+      required:
+      - amountCents
+      - createdAt
+      - deliveryId
+      - id
+      - payout
+      - reason
+      - status
+      - storeName
+      - type
+    WithdrawalRequest:
+      type: object
+      properties:
+        amountCents:
+          type: integer
+          minimum: 1
+      required:
+      - amountCents
   securitySchemes:
     bearerAuth:
       type: http
