@@ -792,6 +792,57 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /badges:
+    get:
+      operationId: badgesList
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - badges
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedBadgeList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /badges/celebrations:
+    post:
+      operationId: badgesCelebrationsCreate
+      description: Record that the app has celebrated these badges, so that no device
+        does it again.
+      tags:
+      - badges
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BadgeCelebrationRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /chat:
     get:
       operationId: chatList
@@ -929,6 +980,26 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ChatThread'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /dashboard:
+    get:
+      operationId: dashboardRetrieve
+      tags:
+      - dashboard
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Dashboard'
           description: ''
         4XX:
           description: The request was refused.
@@ -1533,6 +1604,33 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Operator'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /referrals:
+    get:
+      operationId: referralsList
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - referrals
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedReferralList'
           description: ''
         4XX:
           description: The request was refused.
@@ -3009,6 +3107,52 @@ components:
       - role
       - status
       - storeName
+    Badge:
+      type: object
+      properties:
+        code:
+          enum:
+          - first_delivery
+          - first_route
+          - first_referral
+          - ten_on_route
+          - 50_deliveries
+          type: string
+        target:
+          type: integer
+        progress:
+          type: integer
+          description: From 0 to `target`.
+        earnedAt:
+          type: string
+          format: date-time
+          nullable: true
+        celebratedAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - celebratedAt
+      - code
+      - earnedAt
+      - progress
+      - target
+    BadgeCelebrationRequest:
+      type: object
+      properties:
+        codes:
+          type: array
+          items:
+            enum:
+            - first_delivery
+            - first_route
+            - first_referral
+            - ten_on_route
+            - 50_deliveries
+            type: string
+          maxItems: 5
+      required:
+      - codes
     BankAccount:
       type: object
       properties:
@@ -3196,6 +3340,38 @@ components:
       - driverCount
       - windowEnd
       - windowStart
+    Dashboard:
+      type: object
+      properties:
+        joinedOn:
+          type: string
+          format: date
+        deliveryCount:
+          type: integer
+        totalEarnedCents:
+          type: integer
+          description: Tips and referral bonuses.
+        averageRating:
+          type: number
+          format: double
+          nullable: true
+        routeSharePercent:
+          type: integer
+        lateCancellationCount:
+          type: integer
+        monthlyEarnings:
+          type: array
+          items:
+            $ref: '#/components/schemas/MonthlyEarnings'
+          description: The last six months, ending with the current one.
+      required:
+      - averageRating
+      - deliveryCount
+      - joinedOn
+      - lateCancellationCount
+      - monthlyEarnings
+      - routeSharePercent
+      - totalEarnedCents
     DeletionBlockers:
       type: object
       properties:
@@ -3856,6 +4032,18 @@ components:
       - lon
       - name
       - population
+    MonthlyEarnings:
+      type: object
+      properties:
+        month:
+          type: string
+          format: date
+          description: The first day of the month.
+        earnedCents:
+          type: integer
+      required:
+      - earnedCents
+      - month
     NewMessageRequest:
       type: object
       properties:
@@ -4359,6 +4547,20 @@ components:
           type: string
           format: uri
           nullable: true
+    PaginatedBadgeList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Badge'
+        next:
+          type: string
+          format: uri
+          nullable: true
     PaginatedChatMessageList:
       type: object
       required:
@@ -4467,6 +4669,20 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/OrderSummary'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedReferralList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Referral'
         next:
           type: string
           format: uri
@@ -4807,6 +5023,39 @@ components:
       - phone
       - postalCode
       - town
+    Referral:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        firstName:
+          type: string
+          description: Empty once the account is deleted.
+        status:
+          enum:
+          - pending
+          - rewarded
+          - not_eligible
+          - account_deleted
+          type: string
+        joinedAt:
+          type: string
+          format: date-time
+        rewardedAt:
+          type: string
+          format: date-time
+          nullable: true
+        bonusCents:
+          type: integer
+          nullable: true
+      required:
+      - bonusCents
+      - firstName
+      - id
+      - joinedAt
+      - rewardedAt
+      - status
     ResendCodeRequest:
       type: object
       properties:

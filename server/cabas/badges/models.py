@@ -16,6 +16,8 @@ class UserBadge(models.Model):
     user = models.ForeignKey(User, on_delete=models.CASCADE, related_name="badges", db_index=False)
     code = models.CharField(max_length=20, choices=BadgeCode)
     earned_at = models.DateTimeField(default=timezone.now)
+    # Set once one of the user's devices has shown the celebration.
+    celebrated_at = models.DateTimeField(null=True)
 
     class Meta:
         constraints = [models.UniqueConstraint(fields=["user", "code"], name="user_badge_unique")]

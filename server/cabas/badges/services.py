@@ -1,3 +1,5 @@
+from django.utils import timezone
+
 from cabas.accounts.models import User
 from cabas.badges.models import BadgeCode, UserBadge
 from cabas.core.live import Topic, get_user_group, publish_change
@@ -31,3 +33,10 @@ def award_delivery_badges(*, user: User, delivered_count: int, on_route_count: i
     for code, count in count_by_code.items():
         if code not in earned_codes and count >= BADGE_TARGETS[code]:
             award_badge(user=user, code=code)
+
+
+def mark_badges_celebrated(*, user: User, codes: list[BadgeCode]) -> None:
+    """Ignore each of `codes` that is locked or already celebrated."""
+    badges = user.badges.filter(code__in=codes, celebrated_at=None)
+    if badges.update(celebrated_at=timezone.now()):
+        publish_change(get_user_group(user.id), Topic.REWARDS)
