@@ -5,7 +5,7 @@ import { HelpScreen } from './HelpScreen';
 
 export type HelpParamList = {
   Help: undefined;
-  Chat: { deliveryId?: string; promptForPhoto?: boolean } | undefined;
+  Chat: { deliveryId?: string } | undefined;
 };
 
 export const helpScreens: ScreenGroup<HelpParamList> = {

@@ -5,7 +5,7 @@ from typing import Any
 from rest_framework import serializers
 
 from cabas.accounts.models import Role, User, UserStatus
-from cabas.deliveries.models import Delivery, DeliveryStatus
+from cabas.deliveries.models import DeliveryStatus
 from cabas.support.models import MAX_REASON_LENGTH
 
 
@@ -26,7 +26,7 @@ class AgentUserSummarySerializer(PersonSerializer):
     store_name = serializers.CharField(source="staff_member.store.name", allow_null=True)
 
 
-class AgentDeliverySummarySerializer(serializers.Serializer[Delivery]):
+class AgentDeliverySummarySerializer(serializers.Serializer[Any]):
     id = serializers.UUIDField()
     order_ref = serializers.CharField()
     status = serializers.ChoiceField(DeliveryStatus.choices)

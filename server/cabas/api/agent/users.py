@@ -18,25 +18,25 @@ from cabas.api.schema import IDEMPOTENCY_KEY_PARAMETER
 from cabas.api.views import AgentView
 from cabas.fulfillment.agent_actions import reinstate_deliverer, suspend_deliverer
 from cabas.ratings.selectors import get_average_rating
-from cabas.support.audit import list_account_actions, record_agent_action
+from cabas.support.audit import ACCOUNT_ACTION_TYPES, list_account_actions, record_agent_action
 from cabas.support.lookup import list_supported_users, list_user_deliveries
 from cabas.support.models import AgentAction, AgentActionType
-from cabas.wallet.models import TransactionStatus, TransactionType, WalletTransaction
+from cabas.wallet.models import TransactionStatus, TransactionType
 from cabas.wallet.selectors import get_balance_cents
 
 RECENT_ROW_COUNT = 5
 
 
-class AgentActionSerializer(serializers.Serializer[AgentAction]):
+class AgentActionSerializer(serializers.Serializer[Any]):
     id = serializers.UUIDField()
-    type = serializers.ChoiceField(AgentActionType.choices)
+    type = serializers.ChoiceField([action_type.value for action_type in ACCOUNT_ACTION_TYPES])
     agent_name = serializers.CharField(source="agent.first_name")
     reason = serializers.CharField()
     amount_cents = serializers.IntegerField(allow_null=True)
     created_at = serializers.DateTimeField()
 
 
-class AgentTransactionSerializer(serializers.Serializer[WalletTransaction]):
+class AgentTransactionSerializer(serializers.Serializer[Any]):
     id = serializers.UUIDField()
     type = serializers.ChoiceField(TransactionType.choices)
     status = serializers.ChoiceField(TransactionStatus.choices)
