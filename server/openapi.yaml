@@ -544,6 +544,46 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /agent/users/{userId}/adjustments:
+    post:
+      operationId: agentUsersAdjustmentsCreate
+      description: Credit or debit the wallet of a deliverer, who sees `reason`.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+        description: Repeating a request with the same key returns the object of the
+          first one.
+      - in: path
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - agent
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AdjustmentRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AgentAction'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /agent/users/{userId}/reinstate:
     post:
       operationId: agentUsersReinstateCreate
@@ -2738,6 +2778,21 @@ components:
           maxLength: 500
       required:
       - reason
+    AdjustmentRequest:
+      type: object
+      properties:
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 500
+        amountCents:
+          type: integer
+          maximum: 20000
+          minimum: -20000
+          description: Negative for a debit; never zero.
+      required:
+      - amountCents
+      - reason
     AgentAction:
       type: object
       properties:
@@ -2746,14 +2801,6 @@ components:
           format: uuid
         type:
           enum:
-          - assign_thread
-          - unassign_thread
-          - resolve_thread
-          - unlock_handover
-          - complete_delivery
-          - fail_delivery
-          - release_booking
-          - cancel_delivery
           - suspend_user
           - reinstate_user
           - adjust_wallet

@@ -120,7 +120,7 @@ export function AdjustmentScreen({ navigation, route }: ScreenProps<'Adjustment'
           control={control}
           name="reason"
           label={t('agent.reason.label')}
-          hint={t('agent.reason.recorded')}
+          hint={t('agent.reason.visibleToUser')}
           maxLength={MAX_REASON_LENGTH}
         />
       </FormSection>

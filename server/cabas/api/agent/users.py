@@ -4,7 +4,7 @@ from uuid import UUID
 from django.db import transaction
 from django.urls import path
 from drf_spectacular.utils import extend_schema, extend_schema_field
-from rest_framework import serializers
+from rest_framework import serializers, status
 from rest_framework.request import Request
 from rest_framework.response import Response
 
@@ -21,10 +21,19 @@ from cabas.ratings.selectors import get_average_rating
 from cabas.support.audit import ACCOUNT_ACTION_TYPES, list_account_actions, record_agent_action
 from cabas.support.lookup import list_supported_users, list_user_deliveries
 from cabas.support.models import AgentAction, AgentActionType
+from cabas.wallet.adjustments import MAX_ADJUSTMENT_CENTS, adjust_balance
 from cabas.wallet.models import TransactionStatus, TransactionType
 from cabas.wallet.selectors import get_balance_cents
 
 RECENT_ROW_COUNT = 5
+
+
+class AdjustmentSerializer(ActionReasonSerializer):
+    amount_cents = serializers.IntegerField(
+        min_value=-MAX_ADJUSTMENT_CENTS,
+        max_value=MAX_ADJUSTMENT_CENTS,
+        help_text="Negative for a debit; never zero.",
+    )
 
 
 class AgentActionSerializer(serializers.Serializer[Any]):
@@ -134,8 +143,31 @@ class ReinstateView(AgentView):
         return Response(AgentActionSerializer(action).data)
 
 
+class AdjustmentView(AgentView):
+    @extend_schema(
+        parameters=[IDEMPOTENCY_KEY_PARAMETER],
+        request=AdjustmentSerializer,
+        responses={201: AgentActionSerializer},
+    )
+    def post(self, request: Request, user_id: UUID) -> Response:
+        """Credit or debit the wallet of a deliverer, who sees `reason`."""
+        body = self.validate_body(AdjustmentSerializer)
+        user = get_live_deliverer(user_id)
+
+        @transaction.atomic
+        def perform_adjustment() -> AgentAction:
+            adjust_balance(user=user, agent=self.user, **body)
+            return record_agent_action(
+                agent=self.user, action_type=AgentActionType.ADJUST_WALLET, user=user, **body
+            )
+
+        action = self.create_once(AgentAction.objects.all(), perform_adjustment)
+        return Response(AgentActionSerializer(action).data, status=status.HTTP_201_CREATED)
+
+
 urlpatterns = [
     path("agent/users/<uuid:user_id>", UserView.as_view()),
     path("agent/users/<uuid:user_id>/suspend", SuspendView.as_view()),
     path("agent/users/<uuid:user_id>/reinstate", ReinstateView.as_view()),
+    path("agent/users/<uuid:user_id>/adjustments", AdjustmentView.as_view()),
 ]
