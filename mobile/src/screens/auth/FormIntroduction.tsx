@@ -5,12 +5,15 @@ import { StyleSheet, View } from 'react-native';
 import { Illustration, Text } from '../../components/ui';
 import { spacing } from '../../constants/theme';
 
+import { useIsShortWindow } from './useIsShortWindow';
+
 type FormIntroductionProps = { icon: LucideIcon; title: string; message: string };
 
 export function FormIntroduction({ icon, title, message }: FormIntroductionProps): ReactElement {
+  const isShortWindow = useIsShortWindow();
   return (
     <View style={styles.introduction}>
-      <Illustration icon={icon} size={104} />
+      {!isShortWindow && <Illustration icon={icon} size={104} />}
       <Text role="heading" variant="title" align="center">
         {title}
       </Text>
@@ -22,5 +25,5 @@ export function FormIntroduction({ icon, title, message }: FormIntroductionProps
 }
 
 const styles = StyleSheet.create({
-  introduction: { gap: spacing.sm, paddingHorizontal: spacing.sm, paddingBottom: spacing.sm },
+  introduction: { gap: spacing.sm, padding: spacing.sm },
 });

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import Car from 'lucide-react-native/icons/car';
 import Gift from 'lucide-react-native/icons/gift';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import UserRound from 'lucide-react-native/icons/user-round';
@@ -103,9 +104,8 @@ export function SignUpScreen(): ReactElement {
           control={control}
           name="hasCar"
           label={t('auth.signUp.hasCar')}
-          variant="segments"
           options={[
-            { value: true, label: t('auth.signUp.yes') },
+            { value: true, label: t('auth.signUp.yes'), icon: Car },
             { value: false, label: t('auth.signUp.no') },
           ]}
         />

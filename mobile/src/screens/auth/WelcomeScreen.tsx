@@ -12,6 +12,7 @@ import type { ScreenProps } from '../../navigation/types';
 import { DeliveryArtwork } from './artwork/DeliveryArtwork';
 import { RouteArtwork } from './artwork/RouteArtwork';
 import { WalletArtwork } from './artwork/WalletArtwork';
+import { useIsShortWindow } from './useIsShortWindow';
 
 const SLIDES = [
   { name: 'deliver', Artwork: DeliveryArtwork },
@@ -19,13 +20,12 @@ const SLIDES = [
   { name: 'wallet', Artwork: WalletArtwork },
 ] as const;
 
-const COMPACT_WINDOW_HEIGHT = 700;
-
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { width, height } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const isShortWindow = useIsShortWindow();
   const pager = useRef<ScrollView>(null);
   const [slideIndex, setSlideIndex] = useState(0);
   // Every slide takes the height of the tallest text, so that the gradient ends at one line.
@@ -72,7 +72,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
               >
                 <Text
                   role="heading"
-                  variant={height < COMPACT_WINDOW_HEIGHT ? 'title' : 'hero'}
+                  variant={isShortWindow ? 'title' : 'hero'}
                   align="center"
                   maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
                 >
@@ -128,7 +128,7 @@ const useStyles = createStyles(({ colors, radius }) => ({
     alignItems: 'center',
     justifyContent: 'space-between',
     paddingLeft: spacing.xl,
-    paddingRight: spacing.xs,
+    paddingRight: spacing.md,
   },
   slide: { height: '100%' },
   artwork: { flex: 1, marginHorizontal: spacing.lg, marginBottom: spacing.lg },

@@ -22,25 +22,27 @@ export function RouteArtwork(): ReactElement {
         <Rect x={154} y={106} width={54} height={56} rx={9} fill={colors.mint} opacity={0.5} />
         <Rect x={20} y={20} width={54} height={26} rx={8} fill={colors.mint} opacity={0.5} />
         <Path
-          d="M10 56H218M10 96H218M10 140H144M84 10V172M144 10V172M188 10V96"
+          d="M10 56H116M10 96H218M10 140H144M84 10V96M116 10V172M144 96V172M196 10V96"
           stroke={colors.white}
           strokeWidth={6}
         />
         <Path
-          d="M36 140H72Q84 140 84 128V108Q84 96 96 96H132Q144 96 144 84V68Q144 56 156 56H188"
+          d="M32 140H104Q116 140 116 128V108Q116 96 128 96H184Q196 96 196 84V58"
           stroke={colors.blue}
           strokeWidth={7}
           fill="none"
         />
-        <Circle cx={36} cy={140} r={17} fill={colors.blue} opacity={0.2} />
-        <Circle cx={36} cy={140} r={9} fill={colors.blue} stroke={colors.white} strokeWidth={3} />
-        <Circle cx={84} cy={112} r={8} fill={colors.amber} stroke={colors.white} strokeWidth={3} />
-        <Circle cx={144} cy={80} r={8} fill={colors.amber} stroke={colors.white} strokeWidth={3} />
+        <Circle cx={32} cy={140} r={17} fill={colors.blue} opacity={0.2} />
+        <Circle cx={32} cy={140} r={9} fill={colors.blue} stroke={colors.white} strokeWidth={3} />
+        <Circle cx={74} cy={140} r={8} fill={colors.amber} stroke={colors.white} strokeWidth={3} />
+        <Circle cx={146} cy={96} r={8} fill={colors.amber} stroke={colors.white} strokeWidth={3} />
         <Path
-          d="M190 58C176 44 174 38 174 32a16 16 0 0 1 32 0C206 38 204 44 190 58Z"
+          d="M196 62C182 48 180 42 180 36a16 16 0 0 1 32 0C212 42 210 48 196 62Z"
           fill={colors.coral}
         />
-        <Circle cx={190} cy={32} r={6} fill={colors.white} />
+        <Circle cx={196} cy={36} r={6} fill={colors.white} />
+<TipBubble cents={550} transform="translate(74 129) scale(0.75)" />
+<TipBubble cents={750} transform="translate(146 85) scale(0.75)" />
 
         {DAY_INDEXES.map((dayIndex) => {
           const isSelected = dayIndex < WORKING_DAY_COUNT;
@@ -60,8 +62,6 @@ export function RouteArtwork(): ReactElement {
           );
         })}
       </G>
-      <TipBubble cents={550} transform="translate(139 152) scale(0.85)" />
-      <TipBubble cents={750} transform="translate(197 116) scale(0.85)" />
     </Canvas>
   );
 }

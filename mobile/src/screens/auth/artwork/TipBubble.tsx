@@ -12,14 +12,14 @@ export function TipBubble({ cents, transform }: TipBubbleProps): ReactElement {
   return (
     <G transform={transform}>
       <Rect x={-46} y={-39} width={92} height={36} rx={18} fill={colors.shadow} />
-      <Rect x={-46} y={-43} width={92} height={36} rx={18} fill={colors.paleGreen} />
-      <Path d="M-8-8H8L0 1Z" fill={colors.paleGreen} />
+      <Rect x={-46} y={-43} width={92} height={36} rx={18} fill={colors.mint} />
+      <Path d="M-8-8H8L0 1Z" fill={colors.mint} />
       <Text
         y={-19}
         textAnchor="middle"
         fontFamily={fontFamilies.extrabold}
         fontSize={17}
-        fill={colors.green}
+        fill={colors.ink}
       >
         {formatSignedMoney(cents)}
       </Text>
