@@ -47,6 +47,29 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+    delete:
+      operationId: accountDestroy
+      description: Delete a deliverer's account. The operator closes those of staff
+        and agents.
+      tags:
+      - account
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AccountDeletionRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /account/deletion-blockers:
     get:
       operationId: accountDeletionBlockersRetrieve
@@ -2769,6 +2792,18 @@ paths:
                 $ref: '#/components/schemas/Error'
 components:
   schemas:
+    AccountDeletionRequest:
+      type: object
+      properties:
+        password:
+          type: string
+          minLength: 1
+          maxLength: 128
+        forfeitBalance:
+          type: boolean
+          default: false
+      required:
+      - password
     ActionReasonRequest:
       type: object
       properties:

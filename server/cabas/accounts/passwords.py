@@ -42,7 +42,7 @@ def check_current_password(*, user: User, password: str) -> None:
 
 
 def revoke_credentials(*, user: User, kept_token: AuthToken | None = None) -> None:
-    """Revoke every code, and every session but `kept_token`, for a change of password."""
+    """Revoke every code and every session but `kept_token`, and reset the login limit."""
     user.verification_codes.all().delete()
     revoke_user_tokens(user=user, kept_token=kept_token)
     reset_rate_limit(LOGINS_PER_EMAIL, user.email)

@@ -43,6 +43,23 @@ export function useDataExport(): ApiMutation<unknown> {
   return useApiMutation({ mutationFn: () => api.get('/account/export') });
 }
 
+export function useDeletionBlockers(): UseQueryResult<Schema<'DeletionBlockers'>> {
+  return useApiQuery({
+    queryKey: ['account', 'deletionBlockers'],
+    queryFn: ({ signal }) => api.get('/account/deletion-blockers', { signal }),
+  });
+}
+
+export function useDeleteAccount(): ApiMutation<unknown, Schema<'AccountDeletionRequest'>> {
+  const queryClient = useQueryClient();
+  const { signOut } = useSession();
+  return useApiMutation({
+    mutationFn: (body) => api.delete('/account', { body }),
+    onSuccess: signOut,
+    onError: () => void queryClient.invalidateQueries({ queryKey: ['account'] }),
+  });
+}
+
 export function useOperator(): UseQueryResult<Schema<'Operator'>> {
   return useApiQuery({
     queryKey: ['account', 'operator'],

@@ -5,6 +5,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import LogOut from 'lucide-react-native/icons/log-out';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Trash from 'lucide-react-native/icons/trash';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -82,6 +83,14 @@ export function AccountMenu({ children }: PropsWithChildren): ReactElement {
           chevron={false}
           onPress={confirmLogout}
         />
+        {isDeliverer && (
+          <ListRow
+            icon={Trash}
+            tone="error"
+            title={t('profile.deletion.title')}
+            onPress={() => navigation.navigate('DeleteAccount')}
+          />
+        )}
       </RowGroup>
     </>
   );

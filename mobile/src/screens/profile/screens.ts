@@ -4,6 +4,7 @@ import { ChangeEmailScreen } from './ChangeEmailScreen';
 import { ChangeNameScreen } from './ChangeNameScreen';
 import { ChangePasswordScreen } from './ChangePasswordScreen';
 import { ChangePhoneScreen } from './ChangePhoneScreen';
+import { DeleteAccountScreen } from './DeleteAccountScreen';
 import { PersonalDataScreen } from './PersonalDataScreen';
 import { VehicleScreen } from './VehicleScreen';
 
@@ -12,6 +13,7 @@ export type ProfileParamList = {
   ChangeName: undefined;
   ChangePassword: undefined;
   ChangePhone: undefined;
+  DeleteAccount: undefined;
   PersonalData: undefined;
   Vehicle: undefined;
 };
@@ -21,6 +23,7 @@ export const profileScreens: ScreenGroup<ProfileParamList> = {
   ChangeName: ChangeNameScreen,
   ChangePassword: ChangePasswordScreen,
   ChangePhone: ChangePhoneScreen,
+  DeleteAccount: DeleteAccountScreen,
   PersonalData: PersonalDataScreen,
   Vehicle: VehicleScreen,
 };

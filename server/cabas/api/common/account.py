@@ -8,11 +8,12 @@ from rest_framework import status
 from rest_framework.request import Request
 from rest_framework.response import Response
 
-from cabas.accounts.models import AuthToken, UserStatus
+from cabas.accounts.models import AuthToken, Role, UserStatus
 from cabas.accounts.passwords import change_password
 from cabas.accounts.phones import request_phone_change
 from cabas.accounts.services import change_email, update_profile
 from cabas.api.common.account_serializers import (
+    AccountDeletionSerializer,
     DeletionBlockersSerializer,
     EmailChangeSerializer,
     OperatorSerializer,
@@ -22,6 +23,8 @@ from cabas.api.common.account_serializers import (
     UserSerializer,
 )
 from cabas.api.views import AuthenticatedView, DelivererView, PublicView
+from cabas.core.errors import ForbiddenError
+from cabas.privacy.deletion import delete_account
 from cabas.privacy.export import export_user_data
 from cabas.privacy.selectors import get_deletion_blockers
 
@@ -39,6 +42,14 @@ class AccountView(AuthenticatedView):
     def patch(self, request: Request) -> Response:
         changes = self.validate_body(ProfileSerializer, partial=True)
         return Response(UserSerializer(update_profile(user=self.user, **changes)).data)
+
+    @extend_schema(request=AccountDeletionSerializer, responses={204: None})
+    def delete(self, request: Request) -> Response:
+        """Delete a deliverer's account. The operator closes those of staff and agents."""
+        if self.user.role != Role.DELIVERER:
+            raise ForbiddenError
+        delete_account(user=self.user, **self.validate_body(AccountDeletionSerializer))
+        return Response(status=status.HTTP_204_NO_CONTENT)
 
 
 class PasswordView(AuthenticatedView):
