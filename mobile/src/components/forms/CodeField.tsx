@@ -90,7 +90,7 @@ export function CodeField<Values extends FieldValues, Output = Values>({
             field.onBlur();
           }}
           inputMode="numeric"
-          autoComplete={smsAutofill ? 'sms-otp' : 'off'}
+          autoComplete={smsAutofill ? 'one-time-code' : 'off'}
           textContentType={smsAutofill ? 'oneTimeCode' : 'none'}
           autoFocus={autoFocus}
           editable={!disabled}
