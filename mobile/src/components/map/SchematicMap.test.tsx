@@ -1,8 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { buildPage, mockApi, renderWithProviders } from '../../../test';
+import { buildPage, getRequests, goOffline, mockApi, renderWithProviders } from '../../../test';
 
 import { SchematicMap } from './SchematicMap';
 import type { MapMarker, MapViewProps } from './types';
@@ -74,4 +74,17 @@ test('restores the fitted view when recentred after a zoom', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Recentre the map' }));
 
   expect(screen.getByLabelText('Tip').props.style).toEqual(fittedStyle);
+});
+
+test('keeps the cached towns when it is resized offline', async () => {
+  await renderMap();
+  await screen.findByText('Orvault', { includeHiddenElements: true });
+  goOffline();
+
+  fireEvent(screen.getByLabelText('Map'), 'layout', {
+    nativeEvent: { layout: { width: 400, height: 800 } },
+  });
+
+  await waitFor(() => expect(getRequests('get', '/towns/area')).toHaveLength(2));
+  expect(screen.getByText('Orvault', { includeHiddenElements: true })).toBeTruthy();
 });

@@ -16,6 +16,8 @@ const DOT_SIZE = 12;
 const TIP_OVERLAP_TOLERANCE = 5;
 const LABEL_SPACING = 18;
 const LABEL_CHARACTER_WIDTH_EM = 0.58;
+/** A longer label beside its town would seem to name a neighbour. */
+const MAX_SIDE_LABEL_WIDTH = 70;
 const SCREEN_AREA_PER_LABEL = 13_000;
 const MAX_LABEL_CANDIDATE_COUNT = 24;
 const LINE_SAMPLE_STEP = 8;
@@ -95,11 +97,12 @@ export function areColliding(a: Box, b: Box, gap: number): boolean {
 function listLabelBoxes({ x, y }: Point, text: string, fontSize: number): Box[] {
   const width = text.length * fontSize * LABEL_CHARACTER_WIDTH_EM;
   const sideOffset = width / 2 + 22;
+  const sideCenters =
+    width <= MAX_SIDE_LABEL_WIDTH ? [sideOffset, -sideOffset].map((dx) => ({ x: x + dx, y })) : [];
   const centers = [
     { x, y },
     { x, y: y + 14 },
-    { x: x + sideOffset, y },
-    { x: x - sideOffset, y },
+    ...sideCenters,
     { x, y: y + 30 },
     { x, y: y - 30 },
   ];
