@@ -73,6 +73,3 @@ def count_nearby_population(point: Point) -> int:
         if measure_great_circle_km(point, town.centre) <= POPULATION_RADIUS_KM
     )
     return max(population, MIN_POPULATION)
-
-
-_count_nearby_population = count_nearby_population

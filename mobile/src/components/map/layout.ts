@@ -61,9 +61,9 @@ export function placeLabels(
 
   for (const { town, point } of candidates) {
     const fontSize = town.population >= CITY_POPULATION ? 14 : 12;
-    const boxes = listLabelBoxes(point, town.name, fontSize);
-    // Pushing a label in from the edge would put it over another town's cell.
-    const box = boxes[0] && isInside(boxes[0], viewport) ? boxes.find(isFree) : undefined;
+    const box = listLabelBoxes(point, town.name, fontSize)
+      .map((candidate) => shiftIntoWidth(candidate, viewport))
+      .find(isFree);
     if (box && labels.length < maxCount) {
       labels.push({ key: `${town.name},${town.lat}`, text: town.name, fontSize, box });
     }
@@ -107,6 +107,11 @@ function listLabelBoxes({ x, y }: Point, text: string, fontSize: number): Box[] 
     { x, y: y - 30 },
   ];
   return centers.map((center) => centerBox(center, width, fontSize + 4));
+}
+
+function shiftIntoWidth(box: Box, container: Box): Box {
+  const maxLeft = container.left + container.width - box.width;
+  return { ...box, left: Math.max(container.left, Math.min(box.left, maxLeft)) };
 }
 
 function centerBox({ x, y }: Point, width: number, height: number): Box {

@@ -28,8 +28,10 @@ type SearchResultsProps = {
 };
 
 const COLLAPSED_HEIGHT = 64;
-const DEFAULT_HEIGHT_PERCENT = 64;
-const SNAP_POINTS = [COLLAPSED_HEIGHT, `${DEFAULT_HEIGHT_PERCENT}%`, '100%'];
+const DEFAULT_HEIGHT_RATIO = 0.64;
+const MIN_DEFAULT_HEIGHT = 200;
+/** Keeps the empty state's button in view on a small phone. */
+const EMPTY_STATE_HEIGHT = 360;
 const SNAP_INDEX = { collapsed: 0, default: 1, expanded: 2 };
 
 /** The map, under a sheet that lists the same deliveries. */
@@ -59,8 +61,11 @@ export function SearchResults({
   const title = search.data?.results.length
     ? t(`home.count.${scopeKind}`, getResultCount(search.data))
     : t(`home.heading.${scopeKind}`);
-  const sheetHeight =
-    snapIndex === SNAP_INDEX.collapsed ? COLLAPSED_HEIGHT : (height * DEFAULT_HEIGHT_PERCENT) / 100;
+  const defaultHeight = Math.max(
+    height * DEFAULT_HEIGHT_RATIO,
+    results?.length === 0 ? EMPTY_STATE_HEIGHT : MIN_DEFAULT_HEIGHT,
+  );
+  const snapPoints = useMemo(() => [COLLAPSED_HEIGHT, defaultHeight, '100%'], [defaultHeight]);
 
   return (
     <View
@@ -72,7 +77,7 @@ export function SearchResults({
         route={route}
         deliveries={results ?? []}
         selectedStoreId={deliveries[0]?.store.id}
-        bottomInset={sheetHeight}
+        bottomInset={snapIndex === SNAP_INDEX.collapsed ? COLLAPSED_HEIGHT : defaultHeight}
         onStorePress={(storeId) => {
           setSelection({ searchKey, storeId });
           sheetRef.current?.snapToIndex(SNAP_INDEX.default);
@@ -81,7 +86,7 @@ export function SearchResults({
       <BottomSheet
         ref={sheetRef}
         index={SNAP_INDEX.default}
-        snapPoints={SNAP_POINTS}
+        snapPoints={snapPoints}
         enableDynamicSizing={false}
         animateOnMount={false}
         handleComponent={null}

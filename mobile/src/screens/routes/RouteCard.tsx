@@ -65,7 +65,7 @@ export function RouteCard({ route }: { route: Route }): ReactElement {
           </View>
           <View style={styles.days}>
             {WEEKDAYS.map((day) => (
-              <DayCircle key={day} day={day} size={30} isSelected={route.days.includes(day)} />
+              <DayCircle key={day} day={day} size={28} isSelected={route.days.includes(day)} />
             ))}
           </View>
         </View>
@@ -89,6 +89,6 @@ const useStyles = createStyles(({ spacing }) => ({
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginBottom: 2 },
   name: { flex: 1 },
   // The right margin is the width of the actions, which share this line.
-  days: { flexDirection: 'row', justifyContent: 'space-between', maxWidth: 246, marginRight: 76 },
-  actions: { position: 'absolute', right: 2, bottom: 9, flexDirection: 'row' },
+  days: { flexDirection: 'row', justifyContent: 'space-between', maxWidth: 232, marginRight: 76 },
+  actions: { position: 'absolute', right: 2, bottom: 8, flexDirection: 'row' },
 }));

@@ -23,7 +23,7 @@ type PinPickerProps = {
   onClose: () => void;
 };
 
-const FOCUS_RADIUS_KM = 4;
+const FOCUS_RADIUS_KM = 5;
 
 /** A full-screen map on which a tap places the pin. */
 export function PinPicker({
