@@ -19,6 +19,10 @@ test('home with deliveries', async ({ openApp, t }) => {
   await expect(firstCard).toBeVisible();
   await capture(app, 'home-nearby');
 
+  await app.getButton(t('home.nearMe')).click();
+  await capture(app, 'home-change-origin');
+  await app.getButton(t('common.back')).click();
+
   await app.getButton(t('home.route.chip')).click();
   await capture(app, 'home-route-filter');
 
