@@ -11,9 +11,12 @@ import type { ScreenProps } from '../../navigation/types';
 import { CurrentStep } from './CurrentStep';
 import { DeliverySkeleton } from './DeliverySkeleton';
 
-export function ActiveDeliveryScreen({ route }: ScreenProps<'ActiveDelivery'>): ReactElement {
+export function ActiveDeliveryScreen({
+  navigation,
+  route,
+}: ScreenProps<'ActiveDelivery'>): ReactElement {
   const { t } = useTranslation();
-  const { deliveryId } = route.params;
+  const { deliveryId, hasArrived = false } = route.params;
   const query = useDelivery(deliveryId);
   const storedRecipient = useStoredRecipient(deliveryId);
   // The row of My deliveries holds the QR code, for a store without network coverage.
@@ -35,5 +38,12 @@ export function ActiveDeliveryScreen({ route }: ScreenProps<'ActiveDelivery'>): 
 
   const recipient =
     query.data?.recipient ?? (delivery.status === 'collected' ? storedRecipient : null);
-  return <CurrentStep key={deliveryId} delivery={{ ...delivery, recipient }} />;
+  return (
+    <CurrentStep
+      key={deliveryId}
+      delivery={{ ...delivery, recipient }}
+      hasArrived={hasArrived}
+      onArrive={() => navigation.setParams({ hasArrived: true })}
+    />
+  );
 }

@@ -11,23 +11,28 @@ import { SuccessView } from './SuccessView';
 
 const MAX_CODE_ATTEMPT_COUNT = 5;
 
-export function CurrentStep({ delivery }: { delivery: Delivery }): ReactElement {
-  const [initialStatus] = useState(delivery.status);
+type CurrentStepProps = { delivery: Delivery; hasArrived: boolean; onArrive: () => void };
+
+function hasWrongCode({ booking }: Delivery): boolean {
+  return booking !== null && booking.attemptsLeft < MAX_CODE_ATTEMPT_COUNT;
+}
+
+export function CurrentStep({ delivery, hasArrived, onArrive }: CurrentStepProps): ReactElement {
+  const [initialDelivery] = useState(delivery);
   const { status, booking } = delivery;
-  const hasEnteredWrongCode = booking !== null && booking.attemptsLeft < MAX_CODE_ATTEMPT_COUNT;
-  const [hasArrived, setHasArrived] = useState(hasEnteredWrongCode);
   if (!booking) return <EndedDelivery delivery={delivery} />;
 
   const bookedDelivery = { ...delivery, booking };
   if (status === 'booked' || status === 'ready') return <CollectStep delivery={bookedDelivery} />;
-  if (status === 'delivered' && initialStatus !== 'delivered') {
+  if (status === 'delivered' && initialDelivery.status !== 'delivered') {
     return <SuccessView delivery={bookedDelivery} />;
   }
   if (status !== 'collected') return <EndedDelivery delivery={delivery} />;
 
   if (booking.attemptsLeft === 0) return <LockedStep delivery={bookedDelivery} />;
-  if (hasArrived || hasEnteredWrongCode) {
-    return <HandoverStep delivery={bookedDelivery} showsAttemptsLeft={hasEnteredWrongCode} />;
+  // A wrong code also shows that the deliverer has arrived, even once an agent has reset the count.
+  if (hasArrived || hasWrongCode(delivery) || hasWrongCode(initialDelivery)) {
+    return <HandoverStep delivery={bookedDelivery} showsAttemptsLeft={hasWrongCode(delivery)} />;
   }
-  return <DriveStep delivery={bookedDelivery} onArrive={() => setHasArrived(true)} />;
+  return <DriveStep delivery={bookedDelivery} onArrive={onArrive} />;
 }

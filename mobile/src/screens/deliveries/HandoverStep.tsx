@@ -83,7 +83,7 @@ export function HandoverStep({ delivery, showsAttemptsLeft }: HandoverStepProps)
       }
     >
       <Card style={styles.card}>
-        <View>
+        <View style={styles.heading}>
           <Text role="heading" variant="section" align="center">
             {recipient
               ? t('deliveries.handover.title', { name: recipient.firstName })
@@ -107,17 +107,17 @@ export function HandoverStep({ delivery, showsAttemptsLeft }: HandoverStepProps)
             {t('deliveries.handover.attemptsLeft', { count: booking.attemptsLeft })}
           </Text>
         )}
+        <ResendCodeButton delivery={delivery} />
         {requiresAgeCheck && (
-          <>
+          <View style={styles.ageCheck}>
             <Divider />
             <CheckboxField
               control={control}
               name="isAgeChecked"
               label={t('deliveries.ageCheck.confirm')}
             />
-          </>
+          </View>
         )}
-        <ResendCodeButton delivery={delivery} />
       </Card>
       <RecipientCard recipient={recipient} />
       <LocationSharingCard />
@@ -125,4 +125,8 @@ export function HandoverStep({ delivery, showsAttemptsLeft }: HandoverStepProps)
   );
 }
 
-const styles = StyleSheet.create({ card: { paddingTop: spacing.xl, paddingBottom: spacing.sm } });
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm, paddingTop: spacing.xl, paddingBottom: spacing.sm },
+  heading: { gap: 2, marginBottom: spacing.sm },
+  ageCheck: { gap: spacing.sm },
+});

@@ -10,7 +10,6 @@ import { spacing } from '../../constants/theme';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import type { Schema } from '../../services/api';
 
-import { formatAddress } from './formatAddress';
 import { useContactActions } from './useContactActions';
 
 type RecipientCardProps = {
@@ -36,8 +35,9 @@ export function RecipientCard({ recipient }: RecipientCardProps): ReactElement {
         <Avatar name={recipient.firstName} />
         <View style={styles.texts}>
           <Text variant="cardTitle">{recipient.firstName}</Text>
-          <Text selectable variant="small" tone="secondary">
-            {formatAddress(recipient)}
+          <Text selectable>{recipient.address}</Text>
+          <Text variant="small" tone="secondary">
+            {`${recipient.postalCode} ${recipient.town}`}
           </Text>
         </View>
       </View>

@@ -5,7 +5,7 @@ import { DeliveryDetailScreen } from './DeliveryDetailScreen';
 
 export type DeliveryParamList = {
   DeliveryDetail: { deliveryId: string; routeId?: string; origin?: { lat: number; lon: number } };
-  ActiveDelivery: { deliveryId: string };
+  ActiveDelivery: { deliveryId: string; hasArrived?: boolean };
 };
 
 export const deliveryScreens: ScreenGroup<DeliveryParamList> = {
