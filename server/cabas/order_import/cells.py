@@ -43,7 +43,9 @@ TIME_FORMATS = ("%H:%M", "%H:%M:%S", "%HH%M", "%HH", "%I:%M%p", "%I:%M:%S%p", "%
 DATE_THEN_TIME = re.compile(r"(.+[-/. ]\d+)[ T](\d{1,2} ?[:hH].*)")
 ISO_WITH_OFFSET = re.compile(r"2\d{3}-\d\d-\d\d[ T][\d:.]+(Z|[+-][\d:]+)")
 SCIENTIFIC_NOTATION = re.compile(r"\d([.,]\d+)?E\+\d+", re.IGNORECASE)
-WHOLE_NUMBER = re.compile(r"([0-9]+)([.,]00?)?")
+# "44400", or as a number format writes it: "44 400", "44,400", "44400.00".
+WHOLE_NUMBER = re.compile(r"([0-9]+|[1-9][0-9]{0,2}(?:[ ,][0-9]{3})+)([.,]00?)?")
+BAG_COUNT = re.compile(r"([0-9]{1,6})([.,]00?)?")
 EURO_AMOUNT = re.compile(r"[0-9]{1,6}([.,][0-9]{1,2})?")
 
 
@@ -52,17 +54,18 @@ class CellError(Exception):
 
 
 def parse_identifier(text: str) -> str:
-    """Refuse digits that a spreadsheet has rounded: the original value cannot be restored."""
+    """Remove a spreadsheet's number format. Digits that it rounded off cannot be restored."""
     if SCIENTIFIC_NOTATION.fullmatch(text):
         raise CellError(_("The spreadsheet shortened this number. Format the column as text."))
-    return text
+    match = WHOLE_NUMBER.fullmatch(text)
+    return re.sub("[ ,]", "", match[1]) if match else text
 
 
 def parse_bag_count(text: str) -> int:
-    match = WHOLE_NUMBER.fullmatch(text)
+    match = BAG_COUNT.fullmatch(text)
     if not match:
         raise CellError(_("Write a whole number of bags, such as 3."))
-    return int(Decimal(match[1]))
+    return int(match[1])
 
 
 def parse_tip_cents(text: str) -> int:

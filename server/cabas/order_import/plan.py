@@ -23,6 +23,7 @@ MAX_QUOTED_VALUE_LENGTH = 60
 PARSERS: dict[str, Callable[[str], Any]] = {
     "order_ref": cells.parse_identifier,
     "recipient_phone": cells.parse_identifier,
+    "postal_code": cells.parse_identifier,
     "date": cells.parse_date,
     "bags": cells.parse_bag_count,
     "weight_class": cells.parse_weight_class,

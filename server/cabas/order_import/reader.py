@@ -11,7 +11,7 @@ from typing import NamedTuple
 from bs4 import UnicodeDammit
 from django.utils.translation import gettext as _
 
-from cabas.order_import.columns import COLUMNS, find_column_key
+from cabas.order_import.columns import COLUMNS, find_column_key, normalize_word
 from cabas.order_import.errors import FileTooLargeError, TooManyRowsError, UnreadableFileError
 
 MAX_FILE_BYTES = 2 * 1024 * 1024
@@ -19,6 +19,7 @@ MAX_ROW_COUNT = 2000
 DELIMITERS = ";,\t|"
 HEADER_SEARCH_LINE_COUNT = 20
 MIN_HEADER_MATCH_COUNT = 2
+TOTAL_LABELS = {"total", "totaux", "grandtotal", "totalgeneral"}
 # Spreadsheets keep leading zeros with ="0612" or '0612.
 TEXT_MARKER = re.compile(r"""="(.*)"|'([+0-9].*)""")
 
@@ -82,16 +83,21 @@ def _locate_header(lines: list[str]) -> tuple[int, str]:
 def _iterate_records(
     lines: list[str], delimiter: str, *, first_number: int
 ) -> Iterator[tuple[int, list[str]]]:
-    """Yield the row number and the cleaned cells of each record that is not empty."""
+    """Yield the row number and the cleaned cells of each record but empty and total rows."""
     number = first_number
     try:
         for cells in csv.reader(lines, delimiter=delimiter, skipinitialspace=True, strict=True):
-            if "".join(cells).strip():
+            if "".join(cells).strip() and not _is_total_row(cells):
                 yield number, [_clean_cell(cell) for cell in cells]
             number += 1
     except csv.Error as error:
         message = _("Row %(row)s cannot be read. Check its quotation marks.") % {"row": number}
         raise UnreadableFileError(message) from error
+
+
+def _is_total_row(cells: list[str]) -> bool:
+    first_text = next(cell for cell in cells if cell.strip())
+    return normalize_word(first_text) in TOTAL_LABELS
 
 
 def _clean_cell(cell: str) -> str:

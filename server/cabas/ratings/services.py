@@ -8,7 +8,7 @@ def rate_deliverer(
     *, delivery: Delivery, source: RatingSource, stars: int, comment: str = ""
 ) -> Rating:
     """Store the one rating of `delivery` by `source`. `delivered` is final, so no lock is taken."""
-    if delivery.status != DeliveryStatus.DELIVERED:
+    if delivery.status != DeliveryStatus.DELIVERED or delivery.deliverer_id is None:
         raise NotDeliveredError
     rating, is_new = Rating.objects.get_or_create(
         delivery=delivery,

@@ -26,6 +26,7 @@ EQUIVALENT_FILES = {
     "reversed columns": build_csv(dict(reversed(ROW.items()))),
     "title above the header": b"Orders, 2 March\n\n" + CLEAN_FILE,
     "empty rows": CLEAN_FILE.replace(b"\r\n", b"\r\n\r\n,,,\r\n"),
+    "total row": CLEAN_FILE + b"Total,,,,,,,,,3,,6.50,",
     "unknown column": build_csv({**ROW, "Till": "4"}),
     "full date-times": build_csv(
         omit_date({**ROW, "Start": "02/03/2027 17:30", "End": "2027-03-02T19:00:00"})
@@ -53,6 +54,9 @@ def test_file_gives_the_same_order_as_the_clean_one(store, content):
 @pytest.mark.parametrize(
     ("header", "cell"),
     [
+        ("Order number", "48\u202f213"),
+        ("Order number", "48213.0"),
+        ("Postal code", "1,000"),
         ("Mobile", "33612345678"),
         ("Mobile", '="0612345678"'),
         ("Postal code", "'01000"),

@@ -7,14 +7,17 @@ import { Icon, Text } from '../../components/ui';
 import { spacing } from '../../constants/theme';
 import { formatRating } from '../../utils/numbers';
 
-/** A deliverer's average rating, or "New" before the first one. */
+/** A deliverer's average rating, or a dash before the first one. */
 export function DelivererRating({ rating }: { rating: number | null }): ReactElement {
   const { t } = useTranslation();
   if (rating === null) {
     return (
-      <Text variant="small" tone="secondary">
-        {t('store.order.newDeliverer')}
-      </Text>
+      <View accessible role="img" aria-label={t('store.order.newDeliverer')} style={styles.rating}>
+        <Icon icon={Star} size="sm" tone="secondary" />
+        <Text variant="small" tone="secondary">
+          –
+        </Text>
+      </View>
     );
   }
   return (

@@ -30,7 +30,6 @@ export const FIELD_NAMES = {
   tipCents: 'tip',
 } as const;
 
- 
 export function createOrderSchema(t: TFunction, timeZone: string) {
   const requiredText = z.string().trim().min(1, t('common.form.required'));
   const tipRange = t('store.form.errors.tipRange', {
