@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { QueryState } from '../../components/data/QueryState';
+import { Screen, StackHeader } from '../../components/navigation';
+import { useBadges } from '../../hooks/queries/rewards';
+import type { ScreenProps } from '../../navigation/types';
+import { BadgeCelebration } from './BadgeCelebration';
+
+export function EarnedBadgeScreen({ route }: ScreenProps<'EarnedBadge'>): ReactElement {
+  const { t } = useTranslation();
+  const badges = useBadges();
+  const badge = badges.data?.find(({ code }) => code === route.params.code);
+
+  if (badge) return <BadgeCelebration badge={badge} />;
+  return (
+    <Screen header={<StackHeader title={t('rewards.badges.title')} />}>
+      <QueryState query={badges}>{() => null}</QueryState>
+    </Screen>
+  );
+}
