@@ -39,7 +39,11 @@ async function captureSharedImage(app: App, t: TFunction, name: string): Promise
   const { metadata, name: projectName } = test.info().project;
   const variant = metadata.isPrimary ? 'light' : projectName;
   const base64 = share.dataUri.slice(share.dataUri.indexOf(',') + 1);
-  await writeFile(path.join(ROOT_DIRECTORY, 'screenshots', variant, `${name}.png`), base64, 'base64');
+  await writeFile(
+    path.join(ROOT_DIRECTORY, 'screenshots', variant, `${name}.png`),
+    base64,
+    'base64',
+  );
 }
 
 test('dashboard', async ({ openApp, t }) => {

@@ -36,7 +36,10 @@ export function BadgeCelebration({ badge }: { badge: Badge }): ReactElement {
     <View style={styles.screen}>
       <BadgeShareCard ref={cardRef} badge={badge} />
       <Gradient
-        style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom + spacing.sm }]}
+        style={[
+          styles.screen,
+          { paddingTop: insets.top, paddingBottom: insets.bottom + spacing.sm },
+        ]}
       >
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
           <BadgeBurst badge={badge} size={height * ARTWORK_WINDOW_HEIGHT_RATIO} />

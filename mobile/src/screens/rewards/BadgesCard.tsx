@@ -36,4 +36,6 @@ export function BadgesCard({ badges }: { badges: Badge[] }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ row: { flexDirection: 'row', justifyContent: 'space-between' } });
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', justifyContent: 'space-between' },
+});

@@ -38,7 +38,9 @@ export function DashboardFigures({ dashboard }: { dashboard: Dashboard }): React
         <StatCard
           icon={Star}
           tone="warning"
-          label={t(averageRating === null ? 'rewards.dashboard.noRating' : 'rewards.dashboard.rating')}
+          label={t(
+            averageRating === null ? 'rewards.dashboard.noRating' : 'rewards.dashboard.rating',
+          )}
           value={averageRating === null ? NO_VALUE : formatRating(averageRating)}
         />
         <StatCard

@@ -18,7 +18,9 @@ export function NewBadgeBanner(): ReactElement | null {
   const { mutate: markCelebrated } = useMarkBadgesCelebrated();
   // Kept locally too, so that the banner closes while the server is unreachable.
   const [closedCodes, setClosedCodes] = useState<BadgeCode[]>([]);
-  const badge = badges.filter(isAwaitingCelebration).find(({ code }) => !closedCodes.includes(code));
+  const badge = badges
+    .filter(isAwaitingCelebration)
+    .find(({ code }) => !closedCodes.includes(code));
   if (!badge) return null;
 
   function openCelebration(code: BadgeCode): void {

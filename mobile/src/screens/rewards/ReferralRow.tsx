@@ -30,7 +30,9 @@ export function ReferralRow({ referral }: { referral: Referral }): ReactElement 
       })}
       value={bonusCents === null ? undefined : formatSignedMoney(bonusCents)}
       valueTone="success"
-      trailing={<Pill tone={STATUS_TONES[status]} label={t(`rewards.referrals.status.${status}`)} />}
+      trailing={
+        <Pill tone={STATUS_TONES[status]} label={t(`rewards.referrals.status.${status}`)} />
+      }
     />
   );
 }

@@ -32,7 +32,13 @@ export function JourneyArtwork({ width }: { width: number }): ReactElement {
         <Rect x={-6} y={-19} width={12} height={24} rx={2} fill={colors.ink} />
       </G>
       <Path d={ROAD_PATH} fill="none" stroke={colors.ink} strokeWidth={20} />
-      <Path d={ROAD_PATH} fill="none" stroke={colors.sky} strokeWidth={2} strokeDasharray={[9, 9]} />
+      <Path
+        d={ROAD_PATH}
+        fill="none"
+        stroke={colors.sky}
+        strokeWidth={2}
+        strokeDasharray={[9, 9]}
+      />
       <GroceryBag transform="translate(178 91) rotate(-5) scale(0.92)" />
     </Svg>
   );

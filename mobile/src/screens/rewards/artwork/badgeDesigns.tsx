@@ -38,10 +38,17 @@ function drawBag({ face, motif, highlight, rim }: BadgePalette): ReactElement {
 function drawRoute({ face, motif, highlight }: BadgePalette): ReactElement {
   return (
     <G>
-      <Path d="M34 65H56a6.5 6.5 0 0 0 0-13H38a6.5 6.5 0 0 1 0-13H44" stroke={motif} strokeWidth={4.5} />
+      <Path
+        d="M34 65H56a6.5 6.5 0 0 0 0-13H38a6.5 6.5 0 0 1 0-13H44"
+        stroke={motif}
+        strokeWidth={4.5}
+      />
       <Circle cx={34} cy={65} r={5.5} fill={motif} />
       <Circle cx={34} cy={65} r={2.2} fill={face} />
-      <Path d="M57 46C51 40 48.5 36.5 48.5 33a8.5 8.5 0 0 1 17 0C65.5 36.5 63 40 57 46Z" fill={highlight} />
+      <Path
+        d="M57 46C51 40 48.5 36.5 48.5 33a8.5 8.5 0 0 1 17 0C65.5 36.5 63 40 57 46Z"
+        fill={highlight}
+      />
       <Circle cx={57} cy={33} r={3} fill={face} />
     </G>
   );
@@ -74,7 +81,12 @@ function drawTenOnRoad({ motif, highlight }: BadgePalette): ReactElement {
 function drawCrownedFifty({ motif, highlight }: BadgePalette): ReactElement {
   return (
     <G>
-      <Path d="M39 36l-2-10l6 4l5-7l5 7l6-4l-2 10Z" fill={highlight} stroke={highlight} strokeWidth={2} />
+      <Path
+        d="M39 36l-2-10l6 4l5-7l5 7l6-4l-2 10Z"
+        fill={highlight}
+        stroke={highlight}
+        strokeWidth={2}
+      />
       <Path d="M43 45H33l-1 9C47 49 48 71 31 66" stroke={motif} strokeWidth={4.5} />
       <Rect x={51} y={45} width={14} height={22} rx={7} stroke={motif} strokeWidth={4.5} />
     </G>
