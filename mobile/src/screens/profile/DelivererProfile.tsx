@@ -9,8 +9,10 @@ import { OfflineBanner } from '../../components/data/OfflineBanner';
 import { Screen } from '../../components/navigation';
 import { ListRow, Notice } from '../../components/ui';
 import { useUser } from '../../context/SessionContext';
+import { ReferralCodeCard } from '../rewards/ReferralCodeCard';
 
 import { AccountMenu } from './AccountMenu';
+import { ActivitySummary } from './ActivitySummary';
 import { ProfileHeader } from './ProfileHeader';
 
 export function DelivererProfile(): ReactElement {
@@ -18,7 +20,14 @@ export function DelivererProfile(): ReactElement {
   const navigation = useNavigation();
   const { status, suspensionReason } = useUser();
   return (
-    <Screen header={<ProfileHeader />} banner={<OfflineBanner />}>
+    <Screen
+      header={
+        <ProfileHeader>
+          <ActivitySummary />
+        </ProfileHeader>
+      }
+      banner={<OfflineBanner />}
+    >
       {status === 'suspended' && (
         <Notice
           tone="warning"
@@ -30,6 +39,7 @@ export function DelivererProfile(): ReactElement {
           }}
         />
       )}
+      <ReferralCodeCard />
       <AccountMenu>
         <ListRow
           icon={ChartColumn}

@@ -1,8 +1,15 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { renderScreen } from '../../../test';
+import { mockApi, renderScreen } from '../../../test';
 
 import { ProfileScreen } from './ProfileScreen';
+
+test('shows the rating and the delivery count below the name', async () => {
+  mockApi.onGet('/dashboard').reply(200, { averageRating: 4.9, deliveryCount: 48 });
+  renderScreen(ProfileScreen);
+
+  expect(await screen.findByText('4.9 · 48 deliveries')).toBeOnTheScreen();
+});
 
 test('shows a suspended deliverer the reason', async () => {
   renderScreen(ProfileScreen, { user: { status: 'suspended', suspensionReason: 'Two no-shows' } });

@@ -41,8 +41,8 @@ export function RouteArtwork(): ReactElement {
           fill={colors.coral}
         />
         <Circle cx={196} cy={36} r={6} fill={colors.white} />
-<TipBubble cents={550} transform="translate(74 129) scale(0.75)" />
-<TipBubble cents={750} transform="translate(146 85) scale(0.75)" />
+        <TipBubble cents={550} transform="translate(74 129) scale(0.75)" />
+        <TipBubble cents={750} transform="translate(146 85) scale(0.75)" />
 
         {DAY_INDEXES.map((dayIndex) => {
           const isSelected = dayIndex < WORKING_DAY_COUNT;
