@@ -5588,6 +5588,8 @@ components:
           type: integer
         pendingTipsCents:
           type: integer
+        pendingTipCount:
+          type: integer
         bankAccount:
           allOf:
           - $ref: '#/components/schemas/BankAccount'
@@ -5595,6 +5597,7 @@ components:
       required:
       - balanceCents
       - bankAccount
+      - pendingTipCount
       - pendingTipsCents
     WalletTransaction:
       type: object
@@ -5629,6 +5632,10 @@ components:
         storeName:
           type: string
           nullable: true
+        referredName:
+          type: string
+          nullable: true
+          description: The friend whose first delivery earned this bonus.
         reason:
           type: string
           description: The agent's reason for an adjustment.
@@ -5643,6 +5650,7 @@ components:
       - id
       - payout
       - reason
+      - referredName
       - status
       - storeName
       - type

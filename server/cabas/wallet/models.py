@@ -120,6 +120,11 @@ class Withdrawal(BankDetails):
     settled_at = models.DateTimeField(null=True)
 
     def __str__(self) -> str:
+        return self.reference
+
+    @property
+    def reference(self) -> str:
+        """The end-to-end id in the bank's file and reports, which allows 35 characters."""
         return self.transaction_id.hex
 
     @property

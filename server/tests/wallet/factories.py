@@ -1,7 +1,9 @@
 import factory
 
+from cabas.accounts.models import Role
 from cabas.wallet.models import BankAccount, TransactionStatus, TransactionType, WalletTransaction
-from tests.accounts.factories import DelivererFactory
+from cabas.wallet.withdrawals import request_withdrawal
+from tests.accounts.factories import DelivererFactory, UserFactory
 
 IBAN = "FR7630006000011234567890189"
 MASKED_IBAN = "FR76 •••• 0189"
@@ -27,3 +29,14 @@ class CreditFactory(factory.django.DjangoModelFactory):
     type = TransactionType.ADJUSTMENT
     status = TransactionStatus.AVAILABLE
     amount_cents = 1240
+
+
+class OperatorFactory(UserFactory):
+    role = Role.OPERATOR
+
+
+def create_withdrawal(*, amount_cents=1240, **bank_account_fields):
+    """Return the pending withdrawal of a user's whole balance."""
+    user = BankAccountFactory(**bank_account_fields).user
+    CreditFactory(user=user, amount_cents=amount_cents)
+    return request_withdrawal(user=user, amount_cents=amount_cents).withdrawal

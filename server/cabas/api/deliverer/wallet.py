@@ -31,6 +31,7 @@ class BankAccountSerializer(serializers.Serializer[BankAccount]):
 class WalletSerializer(serializers.Serializer[Wallet]):
     balance_cents = serializers.IntegerField()
     pending_tips_cents = serializers.IntegerField()
+    pending_tip_count = serializers.IntegerField()
     bank_account = BankAccountSerializer(allow_null=True)
 
 
@@ -48,6 +49,9 @@ class WalletTransactionSerializer(serializers.Serializer[WalletTransaction]):
     created_at = serializers.DateTimeField()
     delivery_id = serializers.UUIDField(allow_null=True)
     store_name = serializers.CharField(allow_null=True)
+    referred_name = serializers.CharField(
+        allow_null=True, help_text="The friend whose first delivery earned this bonus."
+    )
     reason = serializers.CharField(help_text="The agent's reason for an adjustment.")
     payout = PayoutSerializer(source="withdrawal", allow_null=True)
 
