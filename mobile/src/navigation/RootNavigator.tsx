@@ -1,5 +1,6 @@
 import { type InitialState, NavigationContainer } from '@react-navigation/native';
 import * as SplashScreen from 'expo-splash-screen';
+import * as SystemUI from 'expo-system-ui';
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -41,6 +42,11 @@ export function RootNavigator(): ReactElement {
   const { interruptedState, recordState } = useInterruptedState();
   const navigatorName = getNavigatorName(user);
   const Navigator = NAVIGATORS[navigatorName];
+
+  // The root view shows between two navigators, and behind screen transitions.
+  useEffect(() => {
+    void SystemUI.setBackgroundColorAsync(theme.colors.background);
+  }, [theme]);
 
   useEffect(() => {
     if (expiredUser) showInfo(t('shell.sessionExpired'));
