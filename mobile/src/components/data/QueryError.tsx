@@ -9,14 +9,8 @@ type QueryErrorProps = { error: ApiError; onRetry: () => void };
 
 export function QueryError({ error, onRetry }: QueryErrorProps): ReactElement {
   const { t } = useTranslation();
-  if (!error.isUnreachable)
-    return <ErrorState message={getErrorMessage(error)} onRetry={onRetry} />;
-  return (
-    <ErrorState
-      icon={WifiOff}
-      title={t('shell.offline.title')}
-      message={t('shell.offline.message')}
-      onRetry={onRetry}
-    />
-  );
+  const content = error.isUnreachable
+    ? { icon: WifiOff, title: t('shell.offline.title'), message: t('shell.offline.message') }
+    : { title: t('shell.errors.loadFailed'), message: getErrorMessage(error) };
+  return <ErrorState {...content} onRetry={onRetry} />;
 }
