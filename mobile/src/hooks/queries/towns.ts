@@ -17,6 +17,7 @@ export function useMapTowns(bounds: Bounds): MapTown[] {
     queryKey: [...AREA_KEY, bounds],
     queryFn: ({ signal }) => api.get('/towns/area', { query: bounds, signal }),
     staleTime: Infinity,
+    refetchOnWindowFocus: false,
     meta: { persist: true },
   });
   return (data ?? findCachedArea(queryClient, bounds))?.results ?? NO_TOWNS;
@@ -44,5 +45,6 @@ export function useTownSuggestions(text: string): UseQueryResult<TownSuggestion[
     select: (page) => page.results,
     enabled: query.length >= MIN_QUERY_LENGTH,
     staleTime: Infinity,
+    refetchOnWindowFocus: false,
   });
 }

@@ -20,12 +20,6 @@ import * as dates from '../../utils/dates';
 
 import { HomeScreen } from './HomeScreen';
 
-jest.mock('@gorhom/bottom-sheet', () => ({
-  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
-  __esModule: true,
-  useBottomSheetScrollableCreator: () => undefined,
-}));
-
 const ROUNDED_POSITION = { lat: 47.218, lon: -1.554 };
 
 function buildOffer(storeName: string, tipCents: number): DeliveryOffer {
