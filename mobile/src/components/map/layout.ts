@@ -99,13 +99,7 @@ function listLabelBoxes({ x, y }: Point, text: string, fontSize: number): Box[] 
   const sideOffset = width / 2 + 22;
   const sideCenters =
     width <= MAX_SIDE_LABEL_WIDTH ? [sideOffset, -sideOffset].map((dx) => ({ x: x + dx, y })) : [];
-  const centers = [
-    { x, y },
-    { x, y: y + 14 },
-    ...sideCenters,
-    { x, y: y + 30 },
-    { x, y: y - 30 },
-  ];
+  const centers = [{ x, y }, { x, y: y + 14 }, ...sideCenters, { x, y: y + 30 }, { x, y: y - 30 }];
   return centers.map((center) => centerBox(center, width, fontSize + 4));
 }
 
