@@ -22,7 +22,6 @@ test('a deliverer and an agent resolve a locked code live', async ({ openApp }) 
   await app.getByRole('tab', { name: 'Deliveries' }).click();
   await app.getByRole('tab', { name: 'In progress' }).click();
   await app.getByText('Marché Bellevue').click();
-  await app.getButton('I have arrived').click();
   await app.getByLabel('Handover code').fill(wrongCode);
   await app.getButton('Complete delivery').click();
   await expect(app.getByText('The handover is locked after 5 wrong codes')).toBeVisible();

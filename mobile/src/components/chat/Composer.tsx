@@ -4,19 +4,15 @@ import Send from 'lucide-react-native/icons/send';
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { PickedFile } from '../../adapters/types';
-import { MIN_TARGET_SIZE } from '../../constants/theme';
-import { fontFamilies, MAX_FONT_SCALE } from '../../constants/typography';
-import { createStyles, useTheme } from '../../context/ThemeContext';
+import { createStyles } from '../../context/ThemeContext';
 import { useDiscardGuard } from '../forms';
 import { IconButton, Text } from '../ui';
 
+import { MessageInput } from './MessageInput';
 import { PhotoSourcePanel } from './PhotoSourcePanel';
-
-const MAX_MESSAGE_LENGTH = 2000;
-const MAX_VISIBLE_LINE_COUNT = 4;
 
 type ComposerProps = {
   /** Opens the photo panel with this text, until the user closes it or picks a photo. */
@@ -31,7 +27,6 @@ export function Composer({
   onSubmit,
 }: ComposerProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const styles = useStyles();
   const [text, setText] = useState('');
   const [photo, setPhoto] = useState<PickedFile | null>(null);
@@ -44,6 +39,10 @@ export function Composer({
   function attachPhoto(pickedPhoto: PickedFile): void {
     setPhoto(pickedPhoto);
     setPanelChoice('closed');
+  }
+
+  function closeOpenPanel(): void {
+    if (isPanelOpen) setPanelChoice('closed');
   }
 
   function submitDraft(): void {
@@ -82,18 +81,7 @@ export function Composer({
           variant="tinted"
           onPress={() => setPanelChoice(isPanelOpen ? 'closed' : 'open')}
         />
-        <TextInput
-          multiline
-          aria-label={t('help.composer.placeholder')}
-          placeholder={t('help.composer.placeholder')}
-          placeholderTextColor={colors.textSecondary}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-          maxLength={MAX_MESSAGE_LENGTH}
-          numberOfLines={text ? MAX_VISIBLE_LINE_COUNT : 1}
-          value={text}
-          onChangeText={setText}
-          style={styles.input}
-        />
+        <MessageInput value={text} onChangeText={setText} onFocus={closeOpenPanel} />
         <IconButton
           icon={Send}
           label={t('help.composer.send')}
@@ -108,19 +96,6 @@ export function Composer({
 
 const useStyles = createStyles(({ colors, spacing, radius }) => ({
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: MIN_TARGET_SIZE,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: 11,
-    borderRadius: MIN_TARGET_SIZE / 2,
-    backgroundColor: colors.neutral.tint,
-    color: colors.text,
-    fontFamily: fontFamilies.regular,
-    fontSize: 16,
-    lineHeight: 22,
-  },
   attachment: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   thumbnail: { width: 64, height: 64, borderRadius: radius.tile, backgroundColor: colors.inset },
   attachmentText: { flex: 1 },

@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { spacing } from '../../constants/theme';
 import type { ChatMessage, OutgoingMessage } from '../../hooks/queries/chat';
@@ -20,7 +21,7 @@ import { usePendingMessages } from './usePendingMessages';
 
 type ConversationProps = {
   header: ReactNode;
-  /** Stays above the messages. */
+  /** Shown above the messages, except while the keyboard needs the space. */
   summary?: ReactNode;
   messages: PagedQueryResult<Page<ChatMessage>>;
   /** The live topic that `messages` belongs to. */
@@ -44,6 +45,7 @@ export function Conversation({
   empty,
 }: ConversationProps): ReactElement {
   const queryClient = useQueryClient();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const storedMessages = messages.data?.results ?? [];
   const { pendingMessages, submitMessage, discardMessage } = usePendingMessages({
     storedMessages,
@@ -68,7 +70,7 @@ export function Conversation({
         />
       }
     >
-      {summary ? <View style={styles.summary}>{summary}</View> : null}
+      {summary && !isKeyboardVisible ? <View style={styles.summary}>{summary}</View> : null}
       {rows.length > 0 ? (
         <MessageList
           query={messages}

@@ -5,12 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { OfflineBanner } from '../../components/data/OfflineBanner';
 import { QueryState } from '../../components/data/QueryState';
 import { Screen, StackHeader } from '../../components/navigation';
-import { Button, SearchField, SkeletonList } from '../../components/ui';
+import { Button, SearchField } from '../../components/ui';
 import { useUser } from '../../context/SessionContext';
 import { useFaq } from '../../hooks/queries/faq';
 import type { ScreenProps } from '../../navigation/types';
 
 import { FaqList } from './FaqList';
+import { FaqSkeleton } from './FaqSkeleton';
 
 export function HelpScreen({ navigation }: ScreenProps<'Help'>): ReactElement {
   const { t } = useTranslation();
@@ -43,7 +44,7 @@ export function HelpScreen({ navigation }: ScreenProps<'Help'>): ReactElement {
       }
       onRefresh={faq.refetch}
     >
-      <QueryState query={faq} skeleton={<SkeletonList variant="row" count={7} />}>
+      <QueryState query={faq} skeleton={<FaqSkeleton />}>
         {({ results }) => <FaqList entries={results} search={search.trim()} />}
       </QueryState>
     </Screen>

@@ -1,7 +1,7 @@
 from typing import Any
 from uuid import UUID
 
-from django.http import FileResponse
+from django.http import HttpResponse
 from django.urls import path
 from djangorestframework_camel_case.parser import CamelCaseMultiPartParser
 from drf_spectacular.types import OpenApiTypes
@@ -112,14 +112,14 @@ class ChatReadView(AuthenticatedView):
 
 class ChatPhotoView(AuthenticatedView):
     @extend_schema(responses={(200, "image/jpeg"): OpenApiTypes.BINARY})
-    def get(self, request: Request, message_id: UUID) -> FileResponse:
+    def get(self, request: Request, message_id: UUID) -> HttpResponse:
         """The photo of a message, for the thread's user and for agents."""
         messages = selectors.list_readable_messages(reader=self.user).exclude(photo="")
         try:
-            photo_file = messages.get(id=message_id).photo.open("rb")
+            with messages.get(id=message_id).photo.open("rb") as photo_file:
+                return HttpResponse(photo_file.read(), content_type="image/jpeg")
         except FileNotFoundError as error:
             raise NotFoundError from error
-        return FileResponse(photo_file, content_type="image/jpeg")
 
 
 urlpatterns = [
