@@ -13,7 +13,7 @@ export function ThreadDeliveryRow({ delivery, onPress }: ThreadDeliveryRowProps)
   return (
     <ListRow
       icon={Package}
-      title={t('deliveries.orderRef', { orderRef: delivery.orderRef })}
+      title={t('help.chat.order', { orderRef: delivery.orderRef })}
       subtitle={delivery.storeName}
       trailing={<DeliveryStatusPill status={delivery.status} />}
       onPress={onPress}

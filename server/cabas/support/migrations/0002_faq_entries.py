@@ -116,7 +116,7 @@ ENTRIES = [
         "How do I delete my account?",
         "Go to My profile, then Delete account. Finish or cancel your deliveries first, and withdraw your balance or it is lost. Your personal data is erased; we keep only the financial records that the law requires and a coded fingerprint of your phone number.",
         "Comment supprimer mon compte ?",
-        "Ouvrez Mon profil, puis Supprimer mon compte. Terminez ou annulez d’abord vos livraisons, et virez votre solde, sinon il sera perdu. Vos données personnelles sont effacées ; nous ne gardons que les pièces comptables exigées par la loi et une empreinte codée de votre numéro.",
+        "Ouvrez Mon profil, puis Supprimer le compte. Terminez ou annulez d’abord vos livraisons, et virez votre solde, sinon il sera perdu. Vos données personnelles sont effacées ; nous ne gardons que les pièces comptables exigées par la loi et une empreinte codée de votre numéro.",
     ),
     (
         STAFF,
