@@ -11,6 +11,7 @@ REFERRAL_BONUS_CENTS = 500
 
 
 def credit_tip(*, delivery: Delivery) -> WalletTransaction:
+    assert delivery.deliverer_id is not None
     tip = WalletTransaction.objects.create(
         user_id=delivery.deliverer_id,
         type=TransactionType.TIP,

@@ -1,0 +1,61 @@
+import { type App, createDeliverer, dropResponses, expect, PASSWORD, test } from '../support';
+import { addBankAccount, createPaidDeliverer, IBAN } from '../support/wallet';
+
+async function openTransfer(app: App): Promise<void> {
+  await app.getByRole('tab', { name: 'Wallet' }).click();
+  await app.getButton('Transfer').click();
+}
+
+async function confirmTransfer(app: App): Promise<void> {
+  await app.getButton('Continue').click();
+  await app.getButton('Confirm the transfer').click();
+}
+
+test('withdrawing the whole balance leaves zero and a pending transfer', async ({ openApp }) => {
+  const app = await openApp({ account: await createPaidDeliverer(1240) });
+  await openTransfer(app);
+  await app.getButton('Add my bank account').click();
+  await app.getByLabel('Account holder’s full name').fill('Camille Martin');
+  await app.getByLabel('IBAN', { exact: true }).fill(IBAN);
+  await app.getButton('Save').click();
+
+  await app.getByLabel('Amount').fill('12.40');
+  await confirmTransfer(app);
+  await expect(app.getByText('Transfer pending')).toBeVisible();
+  await app.getButton('Done').click();
+
+  await expect(app.getByTestId('balance')).toHaveText('€0.00');
+  await expect(app.getButton(/Bank transfer/)).toContainText('−€12.40Pending');
+});
+
+test('retrying after a lost response creates one transfer', async ({ openApp }) => {
+  const account = await createPaidDeliverer(1240);
+  await addBankAccount(account);
+  const app = await openApp({ account });
+  await openTransfer(app);
+  await app.getByLabel('Amount').fill('5');
+  const restoreResponses = await dropResponses(app, 'POST /wallet/withdrawals');
+  await confirmTransfer(app);
+  await expect(app.getByText(/We could not confirm this transfer/)).toBeVisible();
+  restoreResponses();
+
+  await confirmTransfer(app);
+  await app.getButton('Done').click();
+
+  await expect(app.getByTestId('balance')).toHaveText('€7.40');
+  await expect(app.getButton(/Bank transfer/)).toHaveCount(1);
+});
+
+test('replacing the bank account shows the new masked IBAN', async ({ openApp }) => {
+  const account = await createDeliverer();
+  await addBankAccount(account);
+  const app = await openApp({ account });
+  await app.getByRole('tab', { name: 'Wallet' }).click();
+
+  await app.getButton(/Bank account FR76/).click();
+  await app.getByLabel('IBAN', { exact: true }).fill('de89370400440532013000');
+  await app.getByLabel('Current password').fill(PASSWORD);
+  await app.getButton('Replace my account').click();
+
+  await expect(app.getButton('Bank account DE89 •••• 3000')).toBeVisible();
+});

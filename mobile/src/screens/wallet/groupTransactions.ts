@@ -1,0 +1,35 @@
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
+
+import type { Transaction } from '../../hooks/queries/wallet';
+import { i18n } from '../../locales/i18n';
+import { formatMonth, toLocalDate, toPlainDate } from '../../utils/plainDates';
+import { getToday, toWallClock } from '../../utils/timeZones';
+
+export type GroupedTransaction = {
+  transaction: Transaction;
+  groupTitle: string;
+  isFirst: boolean;
+  isLast: boolean;
+};
+
+function getGroupTitle(date: string, today: string): string {
+  const monday = toPlainDate(startOfISOWeek(toLocalDate(today)));
+  if (date >= monday) return i18n.t('wallet.groups.thisWeek');
+  if (date.slice(0, 7) === today.slice(0, 7)) return i18n.t('wallet.groups.thisMonth');
+  const month = formatMonth(date);
+  return month.charAt(0).toUpperCase() + month.slice(1);
+}
+
+/** Groups `transactions`, which are newest first, into the current week and then months. */
+export function groupTransactions(transactions: readonly Transaction[]): GroupedTransaction[] {
+  const today = getToday();
+  const rows = transactions.map((transaction) => ({
+    transaction,
+    groupTitle: getGroupTitle(toWallClock(transaction.createdAt).date, today),
+  }));
+  return rows.map((row, index) => ({
+    ...row,
+    isFirst: row.groupTitle !== rows[index - 1]?.groupTitle,
+    isLast: row.groupTitle !== rows[index + 1]?.groupTitle,
+  }));
+}

@@ -1,0 +1,100 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import Landmark from 'lucide-react-native/icons/landmark';
+import { useRef } from 'react';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { z } from 'zod';
+
+import { amountSchema } from '../../components/forms';
+import { useDevice } from '../../context/DeviceContext';
+import { useDialog } from '../../context/DialogContext';
+import { useWithdrawal, type BankAccount, type Transaction } from '../../hooks/queries/wallet';
+import type { ApiError } from '../../services/apiError';
+import { setFormErrors } from '../../services/formErrors';
+import { formatMoney } from '../../utils/money';
+
+const schema = z.object({ amount: amountSchema });
+
+export type TransferOptions = {
+  balanceCents: number;
+  bankAccount: BankAccount;
+  onTransferred: (transaction: Transaction) => void;
+};
+
+type TransferFormState = {
+  form: UseFormReturn<z.input<typeof schema>, unknown, z.output<typeof schema>>;
+  submit: () => Promise<void>;
+  isSending: boolean;
+};
+
+/** Whether the server may have committed the request although it failed. */
+function isOutcomeUnknown(error: ApiError): boolean {
+  return error.isUnreachable || (error.status ?? 0) >= 500;
+}
+
+export function useTransferForm({
+  balanceCents,
+  bankAccount,
+  onTransferred,
+}: TransferOptions): TransferFormState {
+  const { t } = useTranslation();
+  const dialog = useDialog();
+  const { haptics } = useDevice();
+  const withdrawal = useWithdrawal();
+  const form = useForm({ resolver: zodResolver(schema), defaultValues: { amount: '' } });
+  const isConfirming = useRef(false);
+
+  function showError(error: ApiError): void {
+    if (isOutcomeUnknown(error)) {
+      form.setError('root', { message: t('wallet.transfer.unconfirmed') });
+    } else {
+      setFormErrors(form, error, { amountCents: 'amount' });
+    }
+  }
+
+  async function confirmTransfer(amountCents: number): Promise<void> {
+    // A retry repeats its idempotency key, and the balance may already show its debit.
+    const isRetry =
+      withdrawal.error !== null &&
+      isOutcomeUnknown(withdrawal.error) &&
+      withdrawal.variables?.amountCents === amountCents;
+    if (amountCents > balanceCents && !isRetry) {
+      const message = t('wallet.transfer.aboveBalance', { amount: formatMoney(balanceCents) });
+      form.setError('amount', { message }, { shouldFocus: true });
+      return;
+    }
+
+    Keyboard.dismiss();
+    const isConfirmed = await dialog.confirm({
+      icon: Landmark,
+      title: t('wallet.transfer.confirmation.title', { amount: formatMoney(amountCents) }),
+      message: t('wallet.transfer.confirmation.message', {
+        name: bankAccount.holderName,
+        iban: bankAccount.maskedIban,
+      }),
+      confirmLabel: t('wallet.transfer.confirmation.action'),
+    });
+    if (!isConfirmed) return;
+    withdrawal.mutate(
+      { amountCents },
+      {
+        onSuccess: (transaction) => {
+          haptics.playFeedback('success');
+          onTransferred(transaction);
+        },
+        onError: showError,
+      },
+    );
+  }
+
+  /** Ignores a double tap, which would queue a second confirmation for a second transfer. */
+  async function submit(): Promise<void> {
+    if (isConfirming.current) return;
+    isConfirming.current = true;
+    await form.handleSubmit(({ amount }) => confirmTransfer(amount))();
+    isConfirming.current = false;
+  }
+
+  return { form, submit, isSending: withdrawal.isPending };
+}
