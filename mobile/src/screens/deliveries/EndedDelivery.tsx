@@ -58,7 +58,7 @@ export function EndedDelivery({ delivery }: { delivery: Delivery }): ReactElemen
       }
     >
       <EmptyState
-        compact
+        compact={isReturnDue || recipient !== null}
         {...OUTCOME_APPEARANCES[outcome]}
         title={t(`deliveries.ended.${outcome}.title`)}
         message={t(`deliveries.ended.${outcome}.message`, {

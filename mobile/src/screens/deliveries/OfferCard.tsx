@@ -18,6 +18,11 @@ type OfferCardProps = {
 
 export function OfferCard({ delivery, offer, isOnRoute, routeName }: OfferCardProps): ReactElement {
   const { t } = useTranslation();
+  const formatEstimate = (value: string) =>
+    isOnRoute && offer.extraKm === 0
+      ? t('deliveries.detail.noDetour')
+      : t('deliveries.detail.estimate', { value });
+
   return (
     <Card>
       <View style={styles.heading}>
@@ -34,11 +39,11 @@ export function OfferCard({ delivery, offer, isOnRoute, routeName }: OfferCardPr
         stats={[
           {
             label: t(isOnRoute ? 'deliveries.detail.detour' : 'deliveries.detail.trip'),
-            value: t('deliveries.detail.estimate', { value: formatKm(offer.extraKm) }),
+            value: formatEstimate(formatKm(offer.extraKm)),
           },
           {
             label: t(isOnRoute ? 'deliveries.detail.extraTime' : 'deliveries.detail.driveTime'),
-            value: t('deliveries.detail.estimate', { value: formatMinutes(offer.extraMinutes) }),
+            value: formatEstimate(formatMinutes(offer.extraMinutes)),
           },
           {
             label: t('deliveries.detail.bags'),

@@ -3,18 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Button, FadeInView, Gradient, Text } from '../../components/ui';
+import { Button, Card, FadeInView, Gradient, OriginDestination, Text } from '../../components/ui';
 import { useAnnouncement } from '../../components/ui/useAnnouncement';
 import { spacing } from '../../constants/theme';
 import { useDevice } from '../../context/DeviceContext';
+import { formatTime } from '../../utils/dates';
 import { formatSignedMoney } from '../../utils/money';
 
-import { DeliveryReceipt } from './DeliveryReceipt';
 import { SuccessArtwork } from './SuccessArtwork';
 import type { StepProps } from './types';
 import { useOpenTab } from './useOpenTab';
 
-const ARTWORK_WINDOW_HEIGHT_RATIO = 0.25;
+const ARTWORK_WINDOW_HEIGHT_RATIO = 0.23;
 
 /** Shown once, when the delivery becomes delivered while its screen is open. */
 export function SuccessView({ delivery }: StepProps): ReactElement {
@@ -23,9 +23,16 @@ export function SuccessView({ delivery }: StepProps): ReactElement {
   const openTab = useOpenTab();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  const { store, booking } = delivery;
 
   useAnnouncement(t('deliveries.success.title'));
   useEffect(() => haptics.playFeedback('success'), [haptics]);
+
+  function formatStopTime(field: 'collectedAt' | 'endedAt'): string | undefined {
+    const instant = booking[field];
+    if (!instant) return undefined;
+    return t(`deliveries.success.${field}`, { time: formatTime(instant, store.timeZone) });
+  }
 
   return (
     <Gradient
@@ -45,7 +52,15 @@ export function SuccessView({ delivery }: StepProps): ReactElement {
           </Text>
         </View>
         <FadeInView offsetY={spacing.xl}>
-          <DeliveryReceipt delivery={delivery} />
+          <Card>
+            <OriginDestination
+              origin={{ title: store.name, subtitle: formatStopTime('collectedAt') }}
+              destination={{
+                title: `${delivery.postalCode} ${delivery.town}`,
+                subtitle: formatStopTime('endedAt'),
+              }}
+            />
+          </Card>
         </FadeInView>
       </ScrollView>
       <View style={styles.actions}>
