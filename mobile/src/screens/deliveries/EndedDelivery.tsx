@@ -51,7 +51,10 @@ export function EndedDelivery({ delivery }: { delivery: Delivery }): ReactElemen
       banner={<OfflineBanner />}
       footer={
         isReturnDue ? (
-          <Button label={t('deliveries.openChat')} onPress={() => navigation.navigate('Chat')} />
+          <Button
+            label={t('deliveries.openChat')}
+            onPress={() => navigation.navigate('Chat', { deliveryId: delivery.id })}
+          />
         ) : (
           <Button label={t('deliveries.findDelivery')} onPress={() => openTab('Home')} />
         )

@@ -22,7 +22,7 @@ export function LockedStep({ delivery }: StepProps): ReactElement {
         <Button
           icon={MessageCircle}
           label={t('deliveries.openChat')}
-          onPress={() => navigation.navigate('Chat')}
+          onPress={() => navigation.navigate('Chat', { deliveryId: delivery.id })}
         />
       }
     >

@@ -22,7 +22,7 @@ export function ResendCodeButton({ delivery }: StepProps): ReactElement {
         compact
         variant="text"
         label={t('deliveries.handover.noResendLeft')}
-        onPress={() => navigation.navigate('Chat')}
+        onPress={() => navigation.navigate('Chat', { deliveryId: delivery.id })}
       />
     );
   }
