@@ -1987,6 +1987,20 @@ paths:
           - done
           type: string
           minLength: 1
+      - in: query
+        name: status
+        schema:
+          enum:
+          - open
+          - booked
+          - ready
+          - collected
+          - delivered
+          - failed
+          - cancelled
+          - expired
+          type: string
+          minLength: 1
       tags:
       - store
       security:

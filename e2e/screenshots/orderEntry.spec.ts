@@ -43,7 +43,7 @@ test('import', async ({ openApp, t }) => {
   const chooseAgain = t('orderImport.chooseAnotherFile');
   const app = await openApp({ account: store.staff });
   await app.getByRole('tab', { name: t('shell.tabs.newOrder') }).click();
-  await app.getButton(t('orderImport.shortTitle')).click();
+  await app.getButton(t('orderImport.title')).click();
   await capture(app, 'store-import');
 
   await chooseImportFile(app, t('orderImport.chooseFile'), Buffer.from('Bonjour'));

@@ -10,7 +10,6 @@ from cabas.order_import.columns import COLUMNS
 from cabas.stores.models import Store
 
 
-
 def build_template_rows(*, store: Store) -> list[list[Cell]]:
     """Return the header and one example, which is a valid order for tomorrow."""
     tomorrow = timezone.localdate(timezone=ZoneInfo(store.time_zone)) + timedelta(days=1)

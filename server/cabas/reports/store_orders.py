@@ -71,12 +71,19 @@ def select_orders(*, store: Store) -> QuerySet[Delivery]:
 
 
 def list_orders(
-    *, store: Store, segment: Segment | None = None, day: date | None = None, search: str = ""
+    *,
+    store: Store,
+    segment: Segment | None = None,
+    status: DeliveryStatus | None = None,
+    day: date | None = None,
+    search: str = "",
 ) -> QuerySet[Delivery]:
     """Without `day`, a search or a list of all segments goes back `RECENT_PERIOD` only."""
     orders = select_orders(store=store).filter(_build_day_condition(store, day))
     if segment:
         orders = orders.filter(SEGMENT_CONDITIONS[segment])
+    if status:
+        orders = orders.filter(status=status)
     if day is None and (search or segment is None):
         orders = orders.filter(window_start__gte=timezone.now() - RECENT_PERIOD)
     for word in search.split():

@@ -41,15 +41,16 @@ def list_steps(delivery: Delivery) -> list[Step]:
     done_count = DONE_STEP_COUNTS.get(DeliveryStatus(delivery.status))
     if done_count is None:
         return []
+    # The label before completion, the label after it, and the time of completion.
     milestones = [
-        (_("Delivery requested"), delivery.created_at),
-        (_("Deliverer found"), delivery.booked_at),
-        (_("Collected from the store"), delivery.collected_at),
-        (_("Handed over to you"), delivery.delivered_at),
+        (_("Delivery requested"), _("Delivery requested"), delivery.created_at),
+        (_("Looking for a deliverer"), _("Deliverer found"), delivery.booked_at),
+        (_("Pickup at the store"), _("Order collected"), delivery.collected_at),
+        (_("Handover at your door"), _("Handed over to you"), delivery.delivered_at),
     ]
     return [
-        Step(label, "done", completed_at)
+        Step(done_label, "done", completed_at)
         if index < done_count
-        else Step(label, "current" if index == done_count else "pending", None)
-        for index, (label, completed_at) in enumerate(milestones)
+        else Step(pending_label, "current" if index == done_count else "pending", None)
+        for index, (pending_label, done_label, completed_at) in enumerate(milestones)
     ]

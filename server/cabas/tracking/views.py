@@ -18,7 +18,8 @@ from cabas.tracking.selectors import estimate_arrival_minutes, find_tracked_deli
 
 PRIVACY_HEADERS = {
     "Content-Security-Policy": (
-        "default-src 'none'; style-src 'unsafe-inline'; img-src data:; form-action 'self'"
+        "default-src 'none'; style-src 'unsafe-inline'; font-src 'self'; img-src data:; "
+        "form-action 'self'"
     ),
     "Referrer-Policy": "no-referrer",
     "X-Robots-Tag": "noindex, nofollow",

@@ -106,7 +106,9 @@ def test_import_query_count_is_equal_for_1_and_20_rows(staff_client):
 
     expected_count = count_queries(lambda: import_file(staff_client, build_csv(first_row)))
 
-    assert count_queries(lambda: import_file(staff_client, build_csv(*other_rows))) == expected_count
+    assert (
+        count_queries(lambda: import_file(staff_client, build_csv(*other_rows))) == expected_count
+    )
 
 
 def test_import_is_refused_over_2000_rows(staff_client):

@@ -49,6 +49,11 @@ def test_counts_match_the_unfinished_segments(staff_client):
     assert staff_client.get("/store/deliveries/counts").json() == {"toPrepare": 3, "underWay": 2}
 
 
+@pytest.mark.usefixtures("orders_in_every_status")
+def test_status_filter_narrows_a_segment(staff_client):
+    assert list_order_refs(staff_client, segment="to_prepare", status="booked") == ["booked"]
+
+
 def test_list_omits_the_orders_of_another_store(staff_client):
     DeliveryFactory()
 

@@ -17,7 +17,12 @@ export type OrderRequest = Schema<'OrderDetailsRequest'>;
 export type OrderSegment = keyof typeof API_SEGMENTS;
 export type OrderTransition = 'ready' | 'pickup' | 'cancel' | 'return';
 
-type OrderFilter = { segment?: OrderSegment; day?: string; search?: string };
+type OrderFilter = {
+  segment?: OrderSegment;
+  status?: Order['status'];
+  day?: string;
+  search?: string;
+};
 type TransitionInput = { id: string; transition: OrderTransition };
 
 const TRANSITION_KEY = ['orders', 'transition'];

@@ -47,11 +47,15 @@ test('shows only the pressed row as pending', async () => {
   expect(getReadyButton('48214')).not.toBeBusy();
 });
 
-test('marks the selected orders ready in one request', async () => {
+test('marks the booked orders of every page ready in one request', async () => {
   mockApi.onPost('/store/deliveries/ready').reply(200, { readyCount: 2, skippedCount: 0 });
   await renderOrders(firstOrder, secondOrder);
+  const nextUrl = 'https://api.example.com/store/deliveries?cursor=2';
+  mockApi.onGet('/store/deliveries').reply(200, buildPage([firstOrder], nextUrl));
+  mockApi.onGet('/store/deliveries?cursor=2').reply(200, buildPage([secondOrder]));
 
   fireEvent.press(screen.getByRole('button', { name: 'Select' }));
+  await screen.findByRole('checkbox', { name: /48214/ });
   fireEvent.press(screen.getByRole('button', { name: 'Select all' }));
   fireEvent.press(screen.getByRole('button', { name: 'Mark ready (2)' }));
 

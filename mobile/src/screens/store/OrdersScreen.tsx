@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -39,9 +39,20 @@ export function OrdersScreen(): ReactElement {
 
   const store = useStoreProfile().data;
   const counts = useOrderCounts(day).data;
-  const orders = useOrders(search ? { search, day } : { segment, day });
+  const isSelecting = selectedIds !== null;
+  const orders = useOrders({
+    ...(search ? { search } : { segment }),
+    day,
+    status: isSelecting ? 'booked' : undefined,
+  });
   const pendingTransitions = usePendingTransitions();
   const runTransition = useRunTransition();
+
+  // "Select all" needs every page.
+  const { hasNextPage, isFetching, isError, fetchNextPage } = orders;
+  useEffect(() => {
+    if (isSelecting && hasNextPage && !isFetching && !isError) void fetchNextPage();
+  }, [isSelecting, hasNextPage, isFetching, isError, fetchNextPage]);
 
   const bookedOrders = orders.data?.results.filter(({ status }) => status === 'booked');
   const bookedIds = bookedOrders?.map(({ id }) => id) ?? [];
@@ -78,26 +89,26 @@ export function OrdersScreen(): ReactElement {
       }
     >
       <View style={styles.filters}>
-        {!search && !selectedIds && (
+        {!search && !isSelecting && (
           <SegmentedControl options={segmentOptions} value={segment} onChange={setSegment} />
         )}
         <View style={styles.toolbar}>
           <DayFilter day={day} timeZone={store?.timeZone} onChange={setDay} />
-          {(selectedIds !== null || bookedIds.length > 1) && (
+          {(isSelecting || bookedIds.length > 1) && (
             <Button
               compact
               variant="text"
-              label={selectedIds ? t('common.cancel') : t('store.bulk.select')}
-              onPress={() => setSelectedIds(selectedIds ? null : [])}
+              label={isSelecting ? t('common.cancel') : t('store.bulk.select')}
+              onPress={() => setSelectedIds(isSelecting ? null : [])}
             />
           )}
         </View>
       </View>
       <PagedList
         // A new filter starts at the top of its list.
-        key={`${segment} ${day} ${Boolean(search)} ${Boolean(selectedIds)}`}
+        key={`${segment} ${day} ${Boolean(search)} ${isSelecting}`}
         query={orders}
-        items={selectedIds ? bookedOrders : orders.data?.results}
+        items={orders.data?.results}
         keyExtractor={(order) => order.id}
         renderItem={({ item }) => (
           <OrderCard

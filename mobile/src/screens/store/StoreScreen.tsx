@@ -1,23 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
-import Euro from 'lucide-react-native/icons/euro';
 import FileUp from 'lucide-react-native/icons/file-up';
-import Package from 'lucide-react-native/icons/package';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { StatCard } from '../../components/cards/StatCard';
 import { OfflineBanner } from '../../components/data/OfflineBanner';
 import { Screen, TabHeader } from '../../components/navigation';
 import { HeaderActions } from '../../components/navigation/HeaderActions';
-import { Avatar, ListRow, RowGroup, SectionTitle, Text } from '../../components/ui';
+import { Avatar, Card, ListRow, RowGroup, SectionTitle, Text } from '../../components/ui';
 import { spacing } from '../../constants/theme';
 import { useStatement, useStoreProfile } from '../../hooks/queries/store';
-import { formatMoney } from '../../utils/money';
-import { formatNumber } from '../../utils/numbers';
 import { AccountMenu } from '../profile/AccountMenu';
 
+import { StatementTotal } from './statement/StatementTotal';
 import { getCurrentMonth } from './statement/months';
 
 export function StoreScreen(): ReactElement {
@@ -52,20 +48,12 @@ export function StoreScreen(): ReactElement {
       banner={<OfflineBanner updatedAt={statement.dataUpdatedAt} />}
       onRefresh={() => Promise.all([profile.refetch(), statement.refetch()])}
     >
-      <SectionTitle title={t('store.profile.thisMonth')} />
-      <View style={styles.stats}>
-        <StatCard
-          icon={Package}
-          label={t('store.profile.deliveries')}
-          value={statement.data ? formatNumber(statement.data.deliveryCount, 0) : '–'}
-        />
-        <StatCard
-          icon={Euro}
-          tone="success"
-          label={t('store.statement.tipsOwed')}
-          value={statement.data ? formatMoney(statement.data.totalCents) : '–'}
-        />
-      </View>
+      <Card style={styles.month}>
+        <Text variant="overline" tone="secondary">
+          {t('store.profile.thisMonth')}
+        </Text>
+        <StatementTotal statement={statement.data} />
+      </Card>
       <RowGroup>
         <ListRow
           icon={ReceiptText}
@@ -89,5 +77,5 @@ export function StoreScreen(): ReactElement {
 const styles = StyleSheet.create({
   hero: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingBottom: spacing.xs },
   heroTexts: { flex: 1 },
-  stats: { flexDirection: 'row', gap: spacing.md },
+  month: { alignItems: 'center', gap: spacing.xs },
 });

@@ -27,6 +27,7 @@ class DayQuerySerializer(serializers.Serializer[Any]):
 
 class OrderQuerySerializer(DayQuerySerializer):
     segment = serializers.ChoiceField(Segment.choices, required=False)
+    status = serializers.ChoiceField(DeliveryStatus.choices, required=False)
     search = serializers.CharField(
         required=False,
         allow_blank=True,

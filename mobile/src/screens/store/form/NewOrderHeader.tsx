@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TabHeader } from '../../../components/navigation';
-import { Button } from '../../../components/ui';
+import { IconButton } from '../../../components/ui';
 
 export function NewOrderHeader(): ReactElement {
   const { t } = useTranslation();
@@ -13,11 +13,10 @@ export function NewOrderHeader(): ReactElement {
     <TabHeader
       title={t('store.form.newTitle')}
       actions={
-        <Button
-          compact
-          variant="onPrimaryText"
+        <IconButton
+          variant="onPrimary"
           icon={FileUp}
-          label={t('orderImport.shortTitle')}
+          label={t('orderImport.title')}
           onPress={() => navigation.navigate('ImportOrders')}
         />
       }

@@ -20,7 +20,7 @@ export function PickupConfirmation({ order, onScanNext }: PickupConfirmationProp
 
   return (
     <>
-      <Card flush>
+      <Card flush style={styles.ticket}>
         <View style={styles.result}>
           <Illustration icon={PackageCheck} tone="success" size={96} />
           <Text role="heading" variant="bodyStrong" tone="success" align="center">
@@ -57,6 +57,7 @@ export function PickupConfirmation({ order, onScanNext }: PickupConfirmationProp
 }
 
 const styles = StyleSheet.create({
+  ticket: { marginTop: 'auto' },
   result: { alignItems: 'center', gap: spacing.xs, padding: spacing.lg },
   details: { gap: spacing.sm, padding: spacing.lg },
   next: { marginTop: 'auto' },

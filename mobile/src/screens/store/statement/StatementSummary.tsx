@@ -7,9 +7,9 @@ import { StyleSheet, View } from 'react-native';
 import { Card, IconButton, Text } from '../../../components/ui';
 import { spacing } from '../../../constants/theme';
 import { useStatement } from '../../../hooks/queries/store';
-import { formatMoney } from '../../../utils/money';
 import { formatMonth } from '../../../utils/plainDates';
 
+import { StatementTotal } from './StatementTotal';
 import { getCurrentMonth, shiftMonth } from './months';
 
 type StatementSummaryProps = { month: string; onChangeMonth: (month: string) => void };
@@ -38,14 +38,7 @@ export function StatementSummary({ month, onChangeMonth }: StatementSummaryProps
           onPress={() => onChangeMonth(shiftMonth(month, 1))}
         />
       </View>
-      <Text variant="display" align="center">
-        {statement ? formatMoney(statement.totalCents) : '–'}
-      </Text>
-      <Text variant="small" tone="secondary" align="center">
-        {statement
-          ? t('store.statement.owed', { count: statement.deliveryCount })
-          : t('store.statement.tipsOwed')}
-      </Text>
+      <StatementTotal statement={statement} />
     </Card>
   );
 }

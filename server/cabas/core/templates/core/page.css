@@ -15,6 +15,7 @@
   --success-tint: #ecfdf5;
   --warning: #c2410c;
   --warning-tint: #fff7ed;
+  --star: #d97706;
   --error: #d11212;
   --error-tint: #fee2e2;
 }
@@ -35,6 +36,7 @@
     --success-tint: #0f2e24;
     --warning: #fdba74;
     --warning-tint: #3b2a12;
+    --star: #fbbf24;
     --error: #fca5a5;
     --error-tint: #3f1717;
   }

@@ -1,4 +1,4 @@
-{% load i18n %}{% get_current_language as language %}<!doctype html>
+{% load i18n static %}{% get_current_language as language %}<!doctype html>
 <html lang="{{ language }}">
   <head>
     <meta charset="utf-8" />
@@ -9,7 +9,11 @@
     <meta name="theme-color" content="#0b3e7a" media="(prefers-color-scheme: dark)" />
     <link rel="icon" href="data:," />
     <title>{% block title %}{% endblock %} · Cabas</title>
-    {# Styles are inline, so that a page costs one request on a slow connection. #}
+    {# Styles are inline and fonts swap in, so that a page shows after one request. #}
+    <style>
+      @font-face { font-family: Inter; font-weight: 400; font-display: swap; src: url("{% static 'core/inter-latin-400-normal.woff2' %}"); }
+      @font-face { font-family: Inter; font-weight: 700; font-display: swap; src: url("{% static 'core/inter-latin-700-normal.woff2' %}"); }
+    </style>
     <style>{% include "core/page.css" %}{% block styles %}{% endblock %}</style>
     {% block head %}{% endblock %}
   </head>

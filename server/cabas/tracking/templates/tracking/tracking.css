@@ -100,6 +100,10 @@ section.centered {
 
 .step.done .label {
   color: var(--text);
+}
+
+.step.current .label {
+  color: var(--primary-text);
   font-weight: 600;
 }
 
@@ -177,11 +181,11 @@ legend {
 /* Two rules: a browser without :has() drops the second one and still marks the chosen star. */
 .star.filled .icon,
 .star :checked + .icon {
-  color: var(--warning);
+  color: var(--star);
   fill: currentcolor;
 }
 
 .star:has(~ .star :checked) .icon {
-  color: var(--warning);
+  color: var(--star);
   fill: currentcolor;
 }
