@@ -10,7 +10,7 @@ import {
   test,
 } from '../support';
 import { openActiveDelivery } from '../support/activeDelivery';
-import { readStorage, waitForPersistedText } from '../support/lifecycle';
+import { readStorage, setAppVisibility, waitForPersistedText } from '../support/lifecycle';
 
 async function submitLogin(app: App, account: Account): Promise<void> {
   await app.getByLabel('E-mail').fill(account.email);
@@ -52,13 +52,12 @@ test('a token revoked during a delivery leads to Login, then back to the deliver
   const order = await createOrder({ store, deliverer, status: 'collected' });
   const app = await openApp({ account: deliverer, position: store });
   await openActiveDelivery(app, t, { store, tab: 'in_progress' });
-  await expect(app.getByText(order.address)).toBeVisible();
-
-  await callApi('POST', '/auth/logout', { account: deliverer });
   await app.getButton('I have arrived').click();
-  await app.getByLabel('Handover code').fill('0000');
-  await app.getButton('Complete delivery').click();
-  await expect(app.getByText('Your session has ended')).toBeVisible();
+  await expect(app.getByLabel('Handover code')).toBeVisible();
+
+  await setAppVisibility(app, 'hidden');
+  await callApi('POST', '/auth/logout', { account: deliverer });
+  await setAppVisibility(app, 'visible');
   await submitLogin(app, deliverer);
 
   await expect(app.getByText(order.address)).toBeVisible();

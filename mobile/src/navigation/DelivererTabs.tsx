@@ -1,4 +1,4 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import House from 'lucide-react-native/icons/house';
 import Package from 'lucide-react-native/icons/package';
 import Route from 'lucide-react-native/icons/route';
@@ -7,9 +7,11 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { TabBar } from '../components/navigation/TabBar';
 import { MyDeliveriesScreen } from '../screens/deliveries/MyDeliveriesScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { ProfileScreen } from '../screens/profile/ProfileScreen';
+import { NewBadgeBanner } from '../screens/rewards/NewBadgeBanner';
 import { RoutesScreen } from '../screens/routes/RoutesScreen';
 import { WalletScreen } from '../screens/wallet/WalletScreen';
 
@@ -18,10 +20,19 @@ import type { DelivererTabParamList } from './types';
 
 const Tab = createBottomTabNavigator<DelivererTabParamList>();
 
+function renderTabBar(props: BottomTabBarProps): ReactElement {
+  return (
+    <>
+      <NewBadgeBanner />
+      <TabBar {...props} />
+    </>
+  );
+}
+
 export function DelivererTabs(): ReactElement {
   const { t } = useTranslation();
   return (
-    <Tab.Navigator {...tabNavigatorProps}>
+    <Tab.Navigator {...tabNavigatorProps} tabBar={renderTabBar}>
       <Tab.Screen
         name="Home"
         component={HomeScreen}
