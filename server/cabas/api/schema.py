@@ -35,7 +35,7 @@ class BearerScheme(TokenScheme):  # type: ignore[no-untyped-call]
 
 
 class ApiSchema(AutoSchema):
-    def get_description(self) -> str:
+    def get_description(self) -> str:  # type: ignore[override]
         """Use the docstring of the method or its view, never that of a base view."""
         handler = getattr(self.view, self.method.lower())
         return inspect.cleandoc(handler.__doc__ or type(self.view).__doc__ or "")
@@ -50,7 +50,9 @@ class ApiSchema(AutoSchema):
             self.method = method
 
     def _get_response_bodies(self, direction: Any = "response") -> Any:
-        component = ResolvedComponent("Error", ResolvedComponent.SCHEMA, ERROR_SCHEMA, "Error")
+        component = ResolvedComponent(  # type: ignore[no-untyped-call]
+            name="Error", type=ResolvedComponent.SCHEMA, schema=ERROR_SCHEMA, object="Error"
+        )
         self.registry.register_on_missing(component)
         error_response = {
             "description": "The request was refused.",

@@ -109,7 +109,8 @@ class AuthenticatedView(BaseView):
         if not key:
             return create()
         # Uploaded files are compared by name.
-        body = sorted((name, str(value)) for name, value in self.request.data.items())
+        data = cast(dict[str, Any], self.request.data)
+        body = sorted((name, str(value)) for name, value in data.items())
         return idempotency.create_once(
             user_id=self.user.id,
             key=key,

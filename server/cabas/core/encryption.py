@@ -14,7 +14,7 @@ def _build_cipher(*keys: str) -> MultiFernet:
 class EncryptedTextField(models.TextField[str, str]):
     """Text stored as a Fernet token under `ENCRYPTION_KEYS`. Only "" can be used in a filter."""
 
-    def get_prep_value(self, value: str) -> str:
+    def get_prep_value(self, value: Any) -> Any:
         if not value:
             return value
         return _build_cipher(*settings.ENCRYPTION_KEYS).encrypt(value.encode()).decode()

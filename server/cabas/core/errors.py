@@ -56,7 +56,7 @@ class InvalidInputError(DomainError):
 
 class MalformedBodyError(InvalidInputError):
     code = "malformed_body"
-    message = DomainError.message
+    message = _("This request could not be understood.")
 
 
 class IdempotencyKeyReusedError(InvalidInputError):

@@ -32,9 +32,9 @@ def forecast_coverage(
     first_departure = min(earliest for earliest, _ in departure_ranges)
     last_departure = max(latest for _, latest in departure_ranges)
     drivers_by_departure: dict[datetime, set[UUID]] = defaultdict(set)
-    for (days, depart_time), user_ids in drivers_by_schedule.items():
+    for (weekdays, depart_time), user_ids in drivers_by_schedule.items():
         for departure in list_departures(
-            days=days, depart_time=depart_time, start=first_departure, end=last_departure
+            days=weekdays, depart_time=depart_time, start=first_departure, end=last_departure
         ):
             drivers_by_departure[departure] |= user_ids
 

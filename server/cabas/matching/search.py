@@ -74,7 +74,7 @@ def search_nearby(
     trip_km = PathKm(origin, STORE, DROP_OFF) * ROAD_FACTOR
     sort_key = _choose_sort_key(options.sort, user, closeness=distance_km, extra_km=trip_km)
     for trial_radius_km in _list_trial_radii(origin, radius_km, options):
-        conditions = [
+        conditions: list[Q | Expression] = [
             build_bounding_box(origin, trial_radius_km, STORE),
             LessThanOrEqual(distance_km, trial_radius_km),
         ]
@@ -104,7 +104,7 @@ def search_along_route(*, user: User, route: Route, options: SearchOptions) -> S
     direct_km = measure_great_circle_km(route.start, route.end)
     max_path_km = direct_km + MAX_EXTRA_GREAT_CIRCLE_KM
     path_km = PathKm(route.start, STORE, DROP_OFF, route.end)
-    conditions = [
+    conditions: list[Q | Expression] = [
         # The first three follow from the last one, and exclude stores before the join.
         build_bounding_box(route.start, max_path_km, STORE),
         build_bounding_box(route.end, max_path_km, STORE),
