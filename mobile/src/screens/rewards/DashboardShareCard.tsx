@@ -42,7 +42,7 @@ export function DashboardShareCard({
       <Text {...textProps} variant="cardTitle">
         {t('rewards.share.deliveries', { count: deliveryCount })}
       </Text>
-      <Text {...textProps} variant="small">
+      <Text {...textProps} variant="small" style={styles.facts}>
         {facts.filter(Boolean).join(' · ')}
       </Text>
       <JourneyArtwork width={SHARE_CARD_WIDTH} />
@@ -56,6 +56,7 @@ export function DashboardShareCard({
 }
 
 const styles = StyleSheet.create({
-  count: { fontSize: 64, lineHeight: 72 },
+  count: { fontSize: 64, lineHeight: 68 },
+  facts: { marginBottom: spacing.sm },
   badges: { flexDirection: 'row', gap: spacing.sm, marginTop: spacing.sm },
 });

@@ -11,10 +11,10 @@ import type { Dashboard } from '../../hooks/queries/rewards';
 import { formatMoney, formatRoundedMoney } from '../../utils/money';
 import { formatMonth } from '../../utils/plainDates';
 
-const CHART_HEIGHT = 120;
-const BAR_WIDTH_RATIO = 0.68;
+const CHART_HEIGHT = 108;
+const BAR_WIDTH_RATIO = 0.72;
 /** The top of the scale relative to the tallest bar, which leaves space for its label. */
-const SCALE_RATIO = 1.15;
+const SCALE_RATIO = 1.2;
 /** The screen's gutter and the card's padding, on both sides. */
 const HORIZONTAL_INSET = 4 * spacing.lg;
 
@@ -67,26 +67,29 @@ export function EarningsChart({ months }: { months: Dashboard['monthlyEarnings']
         }
       />
       <View accessible role="img" aria-label={description}>
-        <BarChart
-          data={bars}
-          width={chartWidth}
-          height={CHART_HEIGHT}
-          maxValue={maxCents * SCALE_RATIO}
-          minHeight={3}
-          barWidth={barWidth}
-          barBorderRadius={8}
-          spacing={barGap}
-          initialSpacing={barGap / 2}
-          endSpacing={0}
-          xAxisThickness={0}
-          xAxisLabelsHeight={0}
-          yAxisThickness={0}
-          yAxisLabelWidth={0}
-          hideYAxisText
-          hideRules
-          disablePress
-          disableScroll
-        />
+        {/* Padding replaces `initialSpacing`, which the chart applies twice. */}
+        <View style={{ paddingLeft: barGap / 2 }}>
+          <BarChart
+            data={bars}
+            width={chartWidth - barGap / 2}
+            height={CHART_HEIGHT}
+            maxValue={maxCents * SCALE_RATIO}
+            minHeight={3}
+            barWidth={barWidth}
+            barBorderRadius={8}
+            spacing={barGap}
+            initialSpacing={0}
+            endSpacing={0}
+            xAxisThickness={0}
+            xAxisLabelsHeight={0}
+            yAxisThickness={0}
+            yAxisLabelWidth={0}
+            hideYAxisText
+            hideRules
+            disablePress
+            disableScroll
+          />
+        </View>
         <View style={styles.months}>
           {months.map(({ month }) => (
             <Text key={month} {...labelProps} tone="secondary" style={styles.month}>

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Avatar, IconTile, ListRow, Pill } from '../../components/ui';
 import type { Tone } from '../../constants/colors';
 import type { Referral } from '../../hooks/queries/rewards';
-import { formatDate } from '../../utils/dates';
+import { formatDay } from '../../utils/dates';
 import { formatSignedMoney } from '../../utils/money';
 
 const STATUS_TONES: Record<Referral['status'], Tone> = {
@@ -25,9 +25,11 @@ export function ReferralRow({ referral }: { referral: Referral }): ReactElement 
         firstName ? <Avatar name={firstName} /> : <IconTile icon={UserX} tone="neutral" round />
       }
       title={firstName || t('rewards.referrals.formerMember')}
-      subtitle={t(`rewards.referrals.detail.${status}`, {
-        date: formatDate(rewardedAt ?? joinedAt),
-      })}
+      subtitle={
+        status === 'rewarded'
+          ? formatDay(rewardedAt ?? joinedAt)
+          : t(`rewards.referrals.detail.${status}`)
+      }
       value={bonusCents === null ? undefined : formatSignedMoney(bonusCents)}
       valueTone="success"
       trailing={

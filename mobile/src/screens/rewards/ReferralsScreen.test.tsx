@@ -21,7 +21,7 @@ function renderReferrals(referrals: Referral[] = []) {
 test.each<[string, Partial<Referral>]>([
   ['No delivery yet', {}],
   ['+€5.00', { status: 'rewarded', rewardedAt: '2026-12-05T10:00:00Z', bonusCents: 500 }],
-  ['Phone number already used', { status: 'not_eligible' }],
+  ['Number already used', { status: 'not_eligible' }],
   ['Former member', { status: 'account_deleted', firstName: '' }],
 ])('shows "%s" for the referral %j', async (expectedText, overrides) => {
   renderReferrals([{ ...pendingReferral, ...overrides }]);

@@ -38,7 +38,10 @@ describe('Badges', () => {
 
     fireEvent.press(await screen.findByRole('button', { name: /^First route, earned/ }));
 
-    expect(getCurrentRoute()).toMatchObject({ name: 'EarnedBadge', params: { code: 'first_route' } });
+    expect(getCurrentRoute()).toMatchObject({
+      name: 'EarnedBadge',
+      params: { code: 'first_route' },
+    });
   });
 
   test('opens the celebration of a new badge without a press', async () => {
