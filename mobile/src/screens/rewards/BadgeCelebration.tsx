@@ -9,8 +9,9 @@ import { Button, Gradient, Text } from '../../components/ui';
 import { spacing } from '../../constants/theme';
 import { useDevice } from '../../context/DeviceContext';
 import { type Badge, useMarkBadgesCelebrated } from '../../hooks/queries/rewards';
-import { BadgeBurst } from './artwork/BadgeBurst';
+
 import { BadgeShareCard } from './BadgeShareCard';
+import { BadgeBurst } from './artwork/BadgeBurst';
 import { isAwaitingCelebration } from './badgeState';
 import { useImageShare } from './useImageShare';
 

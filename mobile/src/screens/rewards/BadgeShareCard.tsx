@@ -5,8 +5,9 @@ import type { View } from 'react-native';
 import { Text } from '../../components/ui';
 import { useUser } from '../../context/SessionContext';
 import type { Badge } from '../../hooks/queries/rewards';
-import { BadgeBurst } from './artwork/BadgeBurst';
+
 import { ShareCard } from './ShareCard';
+import { BadgeBurst } from './artwork/BadgeBurst';
 
 const textProps = { allowFontScaling: false, tone: 'onPrimary', numberOfLines: 1 } as const;
 

@@ -9,6 +9,7 @@ import { Card, Icon, Pill, ProgressBar, Text } from '../../components/ui';
 import { spacing } from '../../constants/theme';
 import type { Badge } from '../../hooks/queries/rewards';
 import { formatDay } from '../../utils/dates';
+
 import { BadgeArtwork } from './artwork/BadgeArtwork';
 
 export function BadgeTile({ badge }: { badge: Badge }): ReactElement {

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card, SectionTitle, Text } from '../../components/ui';
 import type { Badge } from '../../hooks/queries/rewards';
+
 import { BadgeArtwork } from './artwork/BadgeArtwork';
 import { countEarnedBadges } from './badgeState';
 

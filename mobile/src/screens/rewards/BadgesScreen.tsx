@@ -8,9 +8,10 @@ import { QueryState } from '../../components/data/QueryState';
 import { Screen, StackHeader } from '../../components/navigation';
 import { spacing } from '../../constants/theme';
 import { type Badge, type BadgeCode, useBadges } from '../../hooks/queries/rewards';
-import { countEarnedBadges, isAwaitingCelebration } from './badgeState';
+
 import { BadgeTile } from './BadgeTile';
 import { TileSkeleton } from './TileSkeleton';
+import { countEarnedBadges, isAwaitingCelebration } from './badgeState';
 
 /** Opens each new badge's celebration in turn, and only once even if recording it fails. */
 function useNewBadgeCelebrations(badges: Badge[] | undefined): void {

@@ -11,6 +11,7 @@ import { spacing } from '../../constants/theme';
 import type { Dashboard } from '../../hooks/queries/rewards';
 import { formatMoney } from '../../utils/money';
 import { formatNumber, formatPercent, formatRating } from '../../utils/numbers';
+
 import { EarningsChart } from './EarningsChart';
 
 const NO_VALUE = '–';

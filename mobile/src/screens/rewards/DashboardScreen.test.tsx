@@ -3,7 +3,11 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildPage, mockApi, renderScreen } from '../../../test';
 import { buildBadge, buildDashboard } from '../../../test/rewards';
 import type { Dashboard } from '../../hooks/queries/rewards';
+
 import { DashboardScreen } from './DashboardScreen';
+
+// The chart never clears its timer, which would fire after this file's environment is torn down.
+jest.useFakeTimers({ advanceTimers: true });
 
 function renderDashboard(overrides: Partial<Dashboard> = {}) {
   mockApi.onGet('/dashboard').reply(200, buildDashboard(overrides));

@@ -14,6 +14,7 @@ import { useBadges, useDashboard } from '../../hooks/queries/rewards';
 import { formatNumber } from '../../utils/numbers';
 import { formatMonth } from '../../utils/plainDates';
 import { useOpenTab } from '../deliveries/useOpenTab';
+
 import { BadgesCard } from './BadgesCard';
 import { DashboardFigures } from './DashboardFigures';
 import { DashboardShareCard } from './DashboardShareCard';

@@ -7,9 +7,10 @@ import { spacing } from '../../constants/theme';
 import { useUser } from '../../context/SessionContext';
 import type { Badge, Dashboard } from '../../hooks/queries/rewards';
 import { formatNumber, formatPercent, formatRating } from '../../utils/numbers';
+
+import { SHARE_CARD_WIDTH, ShareCard } from './ShareCard';
 import { BadgeArtwork } from './artwork/BadgeArtwork';
 import { JourneyArtwork } from './artwork/JourneyArtwork';
-import { SHARE_CARD_WIDTH, ShareCard } from './ShareCard';
 
 const textProps = { allowFontScaling: false, tone: 'onPrimary', numberOfLines: 1 } as const;
 

@@ -5,6 +5,7 @@ import { QueryState } from '../../components/data/QueryState';
 import { Screen, StackHeader } from '../../components/navigation';
 import { useBadges } from '../../hooks/queries/rewards';
 import type { ScreenProps } from '../../navigation/types';
+
 import { BadgeCelebration } from './BadgeCelebration';
 
 export function EarnedBadgeScreen({ route }: ScreenProps<'EarnedBadge'>): ReactElement {

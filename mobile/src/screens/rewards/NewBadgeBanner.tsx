@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { Gradient, IconButton, PressableScale, Text } from '../../components/ui';
 import { spacing } from '../../constants/theme';
 import { type BadgeCode, useBadges, useMarkBadgesCelebrated } from '../../hooks/queries/rewards';
+
 import { BadgeBurst } from './artwork/BadgeBurst';
 import { isAwaitingCelebration } from './badgeState';
 

@@ -8,6 +8,7 @@ import { Card, IconButton, Text } from '../../components/ui';
 import { MAX_COMPACT_FONT_SCALE } from '../../constants/typography';
 import { useUser } from '../../context/SessionContext';
 import { createStyles } from '../../context/ThemeContext';
+
 import { useReferralCodeActions } from './useReferralCodeActions';
 
 export function ReferralCodeCard(): ReactElement {

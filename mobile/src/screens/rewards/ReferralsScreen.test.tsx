@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildPage, mockApi, renderScreen } from '../../../test';
 import type { Referral } from '../../hooks/queries/rewards';
+
 import { ReferralsScreen } from './ReferralsScreen';
 
 const pendingReferral: Referral = {

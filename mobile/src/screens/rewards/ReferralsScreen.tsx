@@ -10,6 +10,7 @@ import { Screen, StackHeader } from '../../components/navigation';
 import { Button, EmptyState, RowGroupItem, SectionTitle, SkeletonList } from '../../components/ui';
 import { spacing } from '../../constants/theme';
 import { useReferrals } from '../../hooks/queries/rewards';
+
 import { ReferralCodeCard } from './ReferralCodeCard';
 import { ReferralRow } from './ReferralRow';
 import { ReferralSteps } from './ReferralSteps';

@@ -3,6 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildPage, getRequestBodies, mockApi, renderScreen } from '../../../test';
 import { buildBadge } from '../../../test/rewards';
 import type { Badge } from '../../hooks/queries/rewards';
+
 import { BadgesScreen } from './BadgesScreen';
 import { EarnedBadgeScreen } from './EarnedBadgeScreen';
 import { NewBadgeBanner } from './NewBadgeBanner';

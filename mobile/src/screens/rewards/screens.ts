@@ -1,5 +1,6 @@
 import type { BadgeCode } from '../../hooks/queries/rewards';
 import type { ScreenGroup } from '../../navigation/types';
+
 import { BadgesScreen } from './BadgesScreen';
 import { DashboardScreen } from './DashboardScreen';
 import { EarnedBadgeScreen } from './EarnedBadgeScreen';

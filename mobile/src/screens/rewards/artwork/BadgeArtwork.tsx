@@ -5,6 +5,7 @@ import Svg, { G, Path } from 'react-native-svg';
 import { lockedBadgePalettes } from '../../../constants/badgeColors';
 import { useTheme } from '../../../context/ThemeContext';
 import type { Badge } from '../../../hooks/queries/rewards';
+
 import { badgeDesigns } from './badgeDesigns';
 
 type BadgeArtworkProps = { badge: Badge; size: number };

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 
 import type { Badge } from '../../../hooks/queries/rewards';
+
 import { BadgeArtwork } from './BadgeArtwork';
 import { Confetti } from './Confetti';
 
