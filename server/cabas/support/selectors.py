@@ -40,10 +40,12 @@ def list_readable_messages(*, reader: User) -> QuerySet[ChatMessage]:
     return messages if reader.role == Role.AGENT else messages.filter(thread__user=reader)
 
 
-def get_attachable_delivery(*, user: User, delivery_id: UUID) -> Delivery:
+def find_attachable_delivery(*, user: User, delivery_id: UUID | None) -> Delivery | None:
     """Return the delivery if `user` is its deliverer or works at its store."""
+    if delivery_id is None:
+        return None
     is_party = Q(deliverer=user) | Q(store__staff_members__user=user)
-    return Delivery.objects.filter(is_party).distinct().get(id=delivery_id)
+    return Delivery.objects.filter(is_party, id=delivery_id).first()
 
 
 def list_threads() -> QuerySet[Thread]:

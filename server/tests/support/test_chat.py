@@ -103,13 +103,13 @@ def test_chat_attaches_order_when_staff_names_own_order(staff_client, store):
     assert staff_client.get("/chat/thread").json()["delivery"]["id"] == str(order.id)
 
 
-def test_chat_returns_404_when_delivery_belongs_to_another_user(deliverer_client):
+def test_chat_sends_message_without_delivery_when_it_belongs_to_another_user(deliverer_client):
     delivery = DeliveryFactory(booked=True)
 
     response = deliverer_client.post("/chat", {"text": "Hi", "deliveryId": delivery.id})
 
-    assert response.status_code == 404
-    assert not Thread.objects.exists()
+    assert response.status_code == 201
+    assert Thread.objects.get().delivery is None
 
 
 def test_message_reopens_thread_without_delivery_or_assignee_when_resolved(deliverer, agent):

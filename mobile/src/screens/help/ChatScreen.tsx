@@ -70,8 +70,7 @@ export function ChatScreen({ navigation, route }: ScreenProps<'Chat'>): ReactEle
       messages={messages}
       topic="chat"
       unreadCount={thread?.unreadCount ?? 0}
-      // The server refuses a delivery that the user no longer holds, such as a released booking.
-      sendMessage={(message) => sendChatMessage(message, deliveryId && delivery?.id)}
+      sendMessage={(message) => sendChatMessage(message, deliveryId)}
       photoPrompt={
         isDamagePhotoMissing(messages.data?.results ?? []) ? t('help.chat.photoPrompt') : undefined
       }

@@ -72,9 +72,8 @@ class ChatView(MessageListView):
     def post(self, request: Request) -> Response:
         """Send a text, a photo or both. Reopens a resolved thread."""
         body = self.validate_body(NewUserMessageSerializer)
-        delivery = None
-        if delivery_id := body.get("delivery_id"):
-            delivery = selectors.get_attachable_delivery(user=self.user, delivery_id=delivery_id)
+        delivery_id = body.get("delivery_id")
+        delivery = selectors.find_attachable_delivery(user=self.user, delivery_id=delivery_id)
         content = self.prepare_content(body)
         message = self.create_once(
             selectors.list_readable_messages(reader=self.user),
@@ -89,10 +88,11 @@ class ChatThreadView(AuthenticatedView):
     @extend_schema(parameters=[ChatThreadQuerySerializer], responses=ChatThreadSerializer)
     def get(self, request: Request) -> Response:
         """The unread count, and the delivery that the open thread concerns."""
+        delivery_id = self.validate_query(ChatThreadQuerySerializer).get("delivery_id")
+        delivery = selectors.find_attachable_delivery(user=self.user, delivery_id=delivery_id)
         thread = selectors.find_user_thread(user=self.user)
-        delivery = thread.delivery if thread and thread.status == ThreadStatus.OPEN else None
-        if delivery_id := self.validate_query(ChatThreadQuerySerializer).get("delivery_id"):
-            delivery = selectors.get_attachable_delivery(user=self.user, delivery_id=delivery_id)
+        if delivery is None and thread and thread.status == ThreadStatus.OPEN:
+            delivery = thread.delivery
         summary = {"unread_count": thread.user_unread_count if thread else 0, "delivery": delivery}
         return Response(ChatThreadSerializer(summary, context={"request": request}).data)
 

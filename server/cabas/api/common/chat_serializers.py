@@ -23,7 +23,7 @@ class NewMessageSerializer(serializers.Serializer[Any]):
 
 class NewUserMessageSerializer(NewMessageSerializer):
     delivery_id = serializers.UUIDField(
-        required=False, help_text="One of the user's deliveries, to attach to the thread."
+        required=False, help_text="A delivery to attach to the thread. Ignored unless it is the user's."
     )
 
 
@@ -79,5 +79,5 @@ class ChatThreadSerializer(serializers.Serializer[Any]):
 
 class ChatThreadQuerySerializer(serializers.Serializer[Any]):
     delivery_id = serializers.UUIDField(
-        required=False, help_text="Return this delivery instead of the attached one."
+        required=False, help_text="Replaces the attached delivery in the result, if it is the user's."
     )
