@@ -1032,7 +1032,7 @@ paths:
         schema:
           type: string
           format: uuid
-        description: Return this delivery instead of the attached one.
+        description: Replaces the attached delivery in the result, if it is the user's.
       tags:
       - chat
       security:
@@ -4175,7 +4175,8 @@ components:
         deliveryId:
           type: string
           format: uuid
-          description: One of the user's deliveries, to attach to the thread.
+          description: A delivery to attach to the thread. Ignored unless it is the
+            user's.
     Notification:
       type: object
       properties:

@@ -23,7 +23,8 @@ class NewMessageSerializer(serializers.Serializer[Any]):
 
 class NewUserMessageSerializer(NewMessageSerializer):
     delivery_id = serializers.UUIDField(
-        required=False, help_text="A delivery to attach to the thread. Ignored unless it is the user's."
+        required=False,
+        help_text="A delivery to attach to the thread. Ignored unless it is the user's.",
     )
 
 
@@ -79,5 +80,6 @@ class ChatThreadSerializer(serializers.Serializer[Any]):
 
 class ChatThreadQuerySerializer(serializers.Serializer[Any]):
     delivery_id = serializers.UUIDField(
-        required=False, help_text="Replaces the attached delivery in the result, if it is the user's."
+        required=False,
+        help_text="Replaces the attached delivery in the result, if it is the user's.",
     )
