@@ -6,10 +6,14 @@ import type { Order } from '../../hooks/queries/orders';
 
 import { OrderDetailScreen } from './OrderDetailScreen';
 
-async function renderOrder(overrides: Partial<Order> = {}): Promise<void> {
+async function renderOrder(overrides: Partial<Order> = {}) {
   mockApi.onGet('/store/deliveries/order-1').reply(200, buildOrder(overrides));
-  renderScreen(OrderDetailScreen, { user: STAFF, params: { deliveryId: 'order-1' } });
+  const rendered = renderScreen(OrderDetailScreen, {
+    user: STAFF,
+    params: { deliveryId: 'order-1' },
+  });
   await screen.findByText('Order 48213');
+  return rendered;
 }
 
 test.each<[string, Partial<Order>]>([
@@ -22,6 +26,14 @@ test.each<[string, Partial<Order>]>([
   await renderOrder(overrides);
 
   expect(screen.getByRole('button', { name })).toBeEnabled();
+});
+
+test('attaches the order to the chat with support', async () => {
+  const { getCurrentRoute } = await renderOrder();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Chat with support' }));
+
+  expect(getCurrentRoute()).toEqual({ name: 'Chat', params: { deliveryId: 'order-1' } });
 });
 
 test('offers no second rating', async () => {

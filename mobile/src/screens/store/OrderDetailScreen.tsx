@@ -1,4 +1,5 @@
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,7 +7,7 @@ import { OfflineBanner } from '../../components/data/OfflineBanner';
 import { QueryState } from '../../components/data/QueryState';
 import { DeliveryTimeline } from '../../components/deliveries/DeliveryTimeline';
 import { Screen, StackHeader } from '../../components/navigation';
-import { Card, Notice, SectionTitle } from '../../components/ui';
+import { Button, Card, Notice, SectionTitle } from '../../components/ui';
 import { useOrder } from '../../hooks/queries/orders';
 import type { ScreenProps } from '../../navigation/types';
 import { formatWindow } from '../../utils/dates';
@@ -18,7 +19,7 @@ import { OrderOverview } from './detail/OrderOverview';
 import { RecipientCard } from './detail/RecipientCard';
 import { findNextAction } from './nextAction';
 
-export function OrderDetailScreen({ route }: ScreenProps<'OrderDetail'>): ReactElement {
+export function OrderDetailScreen({ route, navigation }: ScreenProps<'OrderDetail'>): ReactElement {
   const { t } = useTranslation();
   const query = useOrder(route.params.deliveryId);
   const order = query.data;
@@ -63,6 +64,12 @@ export function OrderDetailScreen({ route }: ScreenProps<'OrderDetail'>): ReactE
             <Card>
               <DeliveryTimeline events={order.events} timeZone={order.timeZone} />
             </Card>
+            <Button
+              variant="secondary"
+              icon={MessageCircle}
+              label={t('store.actions.chat')}
+              onPress={() => navigation.navigate('Chat', { deliveryId: order.id })}
+            />
             {order.canCancel && <CancelOrderButton order={order} />}
           </>
         )}
