@@ -102,11 +102,11 @@ class PayoutBatchAdmin(FinancialRecordAdmin[PayoutBatch]):
     @admin.display(description="Withdrawals")
     def withdrawal_link(self, batch: Any) -> str:
         return format_html(
-            '<a href="{}?batch={}">{} of {} without a result</a>',
+            '<a href="{}?batch={}">{} ({} pending)</a>',
             reverse("admin:wallet_withdrawal_changelist"),
             batch.id,
-            batch.pending_count,
             batch.withdrawal_count,
+            batch.pending_count,
         )
 
     @admin.display(description="File")
@@ -117,7 +117,7 @@ class PayoutBatchAdmin(FinancialRecordAdmin[PayoutBatch]):
 
 class BaseWithdrawalAdmin(FinancialRecordAdmin[Withdrawal]):
     list_display = (
-        "reference", "requested_at", "holder_name", "masked_iban", "amount", "status", "settled_at",
+        "reference", "amount", "status", "holder_name", "masked_iban", "requested_at", "settled_at",
     )  # fmt: skip
     fields = (*list_display, "batch")
     list_select_related = ("transaction",)

@@ -4,10 +4,12 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
-import { FormSection, TextField, useDiscardGuard } from '../../components/forms';
-import { Notice } from '../../components/ui';
+import { TextField, useDiscardGuard } from '../../components/forms';
+import { Notice, SectionTitle, Text } from '../../components/ui';
+import { spacing } from '../../constants/theme';
 import { useToast } from '../../context/ToastContext';
 import { useSaveBankAccount, type BankAccount } from '../../hooks/queries/wallet';
 import { i18n } from '../../locales/i18n';
@@ -69,10 +71,16 @@ export function BankAccountForm({ current }: { current: BankAccount | null }): R
       onSubmit={submit}
     >
       {current && <BankAccountCard bankAccount={current} />}
-      <FormSection
-        title={t(current ? 'wallet.bankAccount.replaceTitle' : 'wallet.bankAccount.addTitle')}
-        description={t(current ? 'wallet.bankAccount.replaceHint' : 'wallet.bankAccount.addHint')}
-      >
+      {/* No card: its padding would clip a French IBAN on a phone that is 360 points wide. */}
+      <View style={styles.fields}>
+        <View style={styles.heading}>
+          <SectionTitle
+            title={t(current ? 'wallet.bankAccount.replaceTitle' : 'wallet.bankAccount.addTitle')}
+          />
+          <Text variant="small" tone="secondary">
+            {t(current ? 'wallet.bankAccount.replaceHint' : 'wallet.bankAccount.addHint')}
+          </Text>
+        </View>
         <TextField
           control={form.control}
           name="holderName"
@@ -108,8 +116,10 @@ export function BankAccountForm({ current }: { current: BankAccount | null }): R
             onSubmitEditing={() => submit()}
           />
         )}
-      </FormSection>
+      </View>
       <Notice icon={ShieldCheck} message={t('wallet.bankAccount.privacy')} />
     </FormScreen>
   );
 }
+
+const styles = StyleSheet.create({ fields: { gap: spacing.lg }, heading: { gap: spacing.xs } });

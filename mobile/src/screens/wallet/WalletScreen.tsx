@@ -20,8 +20,8 @@ import { radius, spacing } from '../../constants/theme';
 import { useTransactions, useWallet } from '../../hooks/queries/wallet';
 
 import { BalanceCard } from './BalanceCard';
-import { groupTransactions } from './groupTransactions';
 import { TransactionRow } from './TransactionRow';
+import { groupTransactions } from './groupTransactions';
 
 const BALANCE_CARD_HEIGHT = 196;
 

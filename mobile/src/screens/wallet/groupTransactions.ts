@@ -15,7 +15,6 @@ export type GroupedTransaction = {
 function getGroupTitle(date: string, today: string): string {
   const monday = toPlainDate(startOfISOWeek(toLocalDate(today)));
   if (date >= monday) return i18n.t('wallet.groups.thisWeek');
-  if (date.slice(0, 7) === today.slice(0, 7)) return i18n.t('wallet.groups.thisMonth');
   const month = formatMonth(date);
   return month.charAt(0).toUpperCase() + month.slice(1);
 }
