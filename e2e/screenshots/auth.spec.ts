@@ -1,3 +1,4 @@
+import { API_URL } from '../stack/settings';
 import {
   capture,
   createDeliverer,
@@ -95,4 +96,9 @@ test('privacy policy without the operator’s details', async ({ openApp, t }) =
   await app.getButton(t('legal.privacy.title')).click();
   await expect(app.getButton(t('common.retry'))).toBeVisible();
   await capture(app, 'privacy-error');
+});
+
+test('set-password page with a used link', async ({ openApp }) => {
+  const app = await openApp({ url: `${API_URL}/set-password/used/link` });
+  await capture(app, 'set-password-expired');
 });

@@ -24,6 +24,7 @@ export function useVerifyPhone(): ApiMutation<Schema<'User'>, Schema<'VerifyPhon
   return useApiMutation({
     mutationFn: (body) => api.post('/auth/verify-phone', { body }),
     onSuccess: useStoreUser(),
+    invalidates: ['account'],
   });
 }
 

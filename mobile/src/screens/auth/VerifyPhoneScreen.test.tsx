@@ -17,6 +17,17 @@ test('activates the account as soon as the last digit is typed', async () => {
   await waitFor(() => expect(getSession().user?.status).toBe('active'));
 });
 
+test('activates the account when the response to the right code is lost', async () => {
+  mockApi.onPost('/auth/verify-phone').networkError();
+  const { getSession, queryClient } = renderScreen(VerifyPhoneScreen, { user });
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+  mockApi.onGet('/account').reply(200, buildUser());
+
+  fireEvent.changeText(screen.getByLabelText('6-digit code'), '481516');
+
+  await waitFor(() => expect(getSession().user?.status).toBe('active'));
+});
+
 test('clears a wrong code and shows the error', async () => {
   mockApi.onPost('/auth/verify-phone').reply(422, {
     code: 'invalid_verification_code',

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useDialog } from '../../context/DialogContext';
 import { useSession, useUser } from '../../context/SessionContext';
 import { useResendCode } from '../../hooks/queries/auth';
+import { useAccountSync } from '../../hooks/useAccountSync';
 
 import { CorrectPhoneStep } from './CorrectPhoneStep';
 import { PhoneCodeStep } from './PhoneCodeStep';
@@ -15,6 +16,8 @@ export function VerifyPhoneScreen(): ReactElement {
   const { phone } = useUser();
   const resend = useResendCode();
   const [isCorrectingPhone, setIsCorrectingPhone] = useState(false);
+  // Notices a verification whose response was lost.
+  useAccountSync();
 
   async function confirmLeave(): Promise<void> {
     const isConfirmed = await dialog.confirm({

@@ -8,7 +8,7 @@ import { OfflineBanner } from '../../components/data/OfflineBanner';
 import { QueryState } from '../../components/data/QueryState';
 import { FormSection, TextField } from '../../components/forms';
 import { Screen, StackHeader } from '../../components/navigation';
-import { Button, Notice } from '../../components/ui';
+import { Button, Notice, SkeletonList } from '../../components/ui';
 import { useDialog } from '../../context/DialogContext';
 import { useDeleteAccount, useDeletionBlockers } from '../../hooks/queries/account';
 import { useIsOffline } from '../../hooks/useIsOffline';
@@ -76,7 +76,7 @@ export function DeleteAccountScreen(): ReactElement {
         </>
       }
     >
-      <QueryState query={blockersQuery}>
+      <QueryState query={blockersQuery} skeleton={<SkeletonList variant="row" count={3} />}>
         {(blockers) => (
           <>
             <DeletionBlockers blockers={blockers} />
