@@ -1,31 +1,35 @@
-"""Production settings. A variable read without a default is required."""
+"""Production settings. deploy/.env.example describes the environment variables."""
 
+import logging
 from datetime import timedelta
 from pathlib import Path
 from typing import Any
 from urllib.parse import urlsplit
 
 import django_stubs_ext
-import environ
+
+from config.environment import env, read_fernet_keys, read_required
+from config.logs import configure_structlog
 
 django_stubs_ext.monkeypatch()
 
-env = environ.Env()
 BASE_DIR = Path(__file__).resolve().parent.parent
 
 # Secrets
-SECRET_KEY: str = env.str("SECRET_KEY")
+SECRET_KEY = read_required("SECRET_KEY")
 SECRET_KEY_FALLBACKS: list[str] = env.list("SECRET_KEY_FALLBACKS", default=[])
-ENCRYPTION_KEYS: list[str] = env.list("ENCRYPTION_KEYS")  # Fernet keys; the first one encrypts.
-PHONE_HASH_KEY: str = env.str("PHONE_HASH_KEY")
+ENCRYPTION_KEYS = read_fernet_keys("ENCRYPTION_KEYS")  # The first one encrypts.
+PHONE_HASH_KEY = read_required("PHONE_HASH_KEY")
 
 # HTTP
-PUBLIC_URL: str = env.str("PUBLIC_URL").rstrip("/")
-ALLOWED_HOSTS = [urlsplit(PUBLIC_URL).hostname]
+PUBLIC_URL = read_required("PUBLIC_URL").rstrip("/")
+ALLOWED_HOSTS = [urlsplit(PUBLIC_URL).hostname, "localhost"]  # Probes call localhost.
+CSRF_TRUSTED_ORIGINS = [PUBLIC_URL]
 ROOT_URLCONF = "config.urls"
 APPEND_SLASH = False
 SECURE_PROXY_SSL_HEADER = ("HTTP_X_FORWARDED_PROTO", "https")
 SECURE_SSL_REDIRECT = True
+SECURE_REDIRECT_EXEMPT = ["^health$", "^ready$"]
 SECURE_HSTS_SECONDS = 365 * 24 * 3600
 SECURE_HSTS_INCLUDE_SUBDOMAINS = True
 SECURE_HSTS_PRELOAD = True
@@ -67,6 +71,7 @@ INSTALLED_APPS = [
 ]
 
 MIDDLEWARE = [
+    "config.middleware.RequestLogMiddleware",
     "django.middleware.security.SecurityMiddleware",
     "whitenoise.middleware.WhiteNoiseMiddleware",
     "django.contrib.sessions.middleware.SessionMiddleware",
@@ -94,12 +99,23 @@ TEMPLATES = [
 ]
 
 # Storage
+_database = env.db_url_config(read_required("DATABASE_URL"))
+_statement_timeout_seconds = env.int("STATEMENT_TIMEOUT_SECONDS", default=0)  # 0 means no limit.
 DATABASES: dict[str, dict[str, Any]] = {
-    "default": {**env.db("DATABASE_URL"), "CONN_MAX_AGE": 600, "CONN_HEALTH_CHECKS": True}
+    "default": {
+        **_database,
+        "CONN_MAX_AGE": 600,
+        "CONN_HEALTH_CHECKS": True,
+        "OPTIONS": {
+            "connect_timeout": 5,
+            "options": f"-c statement_timeout={_statement_timeout_seconds}s",
+            **_database.get("OPTIONS", {}),
+        },
+    }
 }
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 STATIC_URL = "static/"
-STATIC_ROOT = BASE_DIR / "var" / "static"
+WHITENOISE_USE_FINDERS = True  # The few static files need no collectstatic step.
 MEDIA_ROOT = Path(env.str("MEDIA_ROOT", default=str(BASE_DIR / "var" / "media")))
 
 # Authentication
@@ -151,27 +167,67 @@ SPECTACULAR_SETTINGS = {
 }
 
 # Background jobs and live events
-REDIS_URL: str = env.str("REDIS_URL")
+REDIS_URL = read_required("REDIS_URL")
 CELERY_BROKER_URL = REDIS_URL
-CELERY_BROKER_TRANSPORT_OPTIONS: dict[str, Any] = {"socket_connect_timeout": 1, "max_retries": 0}
+CELERY_BROKER_TRANSPORT_OPTIONS: dict[str, Any] = {
+    "socket_connect_timeout": 1,
+    "socket_timeout": 5,
+    "max_retries": 0,
+}
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_TASK_PUBLISH_RETRY = False  # Beat sweeps the outboxes, so a request never waits for Redis.
+CELERY_BROKER_CONNECTION_MAX_RETRIES = None  # Workers outlast any Redis outage.
+CELERY_WORKER_HIJACK_ROOT_LOGGER = False
+CELERY_WORKER_REDIRECT_STDOUTS = False
 CHANNEL_LAYERS: dict[str, dict[str, Any]] = {
     "default": {
         "BACKEND": "channels_redis.pubsub.RedisPubSubChannelLayer",
-        "CONFIG": {"hosts": [REDIS_URL]},
+        "CONFIG": {"hosts": [{"address": REDIS_URL, "socket_connect_timeout": 1}]},
     }
 }
 
+# Logs
+LOGGING: dict[str, Any] = {
+    "version": 1,
+    "disable_existing_loggers": False,
+    "filters": {"library_arguments": {"()": "config.logs.LibraryArgumentFilter"}},
+    "formatters": {"json": {"()": "config.logs.build_json_formatter"}},
+    "handlers": {
+        "stdout": {
+            "class": "logging.StreamHandler",
+            "stream": "ext://sys.stdout",
+            "filters": ["library_arguments"],
+            "formatter": "json",
+        }
+    },
+    "root": {"handlers": ["stdout"], "level": "WARNING"},
+    # Naming a logger also removes the handlers that its library installed.
+    "loggers": {
+        "cabas": {"level": "INFO"},
+        "django": {"level": "WARNING"},
+        "django.request": {"level": "CRITICAL"},  # RequestLogMiddleware logs these.
+        "django_structlog": {"level": "INFO"},
+        "gunicorn.error": {"level": "WARNING", "propagate": True},
+        "httpx": {"level": "WARNING"},
+        "uvicorn": {"level": "WARNING", "propagate": True},
+        "uvicorn.access": {"level": "WARNING"},
+        "uvicorn.error": {"level": "WARNING"},
+    },
+}
+DJANGO_STRUCTLOG_IP_LOGGING_ENABLED = False
+DJANGO_STRUCTLOG_USER_ID_FIELD = None
+DJANGO_STRUCTLOG_REQUEST_STARTED_LOG_LEVEL = logging.DEBUG
+configure_structlog()
+
 # Gateways
 SMS_GATEWAY = "cabas.sms.kannel.KannelSmsGateway"
-KANNEL_URL: str = env.str("KANNEL_URL")
-KANNEL_USERNAME: str = env.str("KANNEL_USERNAME")
-KANNEL_PASSWORD: str = env.str("KANNEL_PASSWORD")
+KANNEL_URL = read_required("KANNEL_URL").rstrip("/")
+KANNEL_USERNAME = read_required("KANNEL_USERNAME")
+KANNEL_PASSWORD = read_required("KANNEL_PASSWORD")
 SMS_SENDER: str = env.str("SMS_SENDER", default="Cabas")
 
-GORUSH_URL: str = env.str("GORUSH_URL", default="")
-GORUSH_IOS_TOPIC: str = env.str("GORUSH_IOS_TOPIC", default="")
+GORUSH_URL: str = env.str("GORUSH_URL", default="").rstrip("/")
+GORUSH_IOS_TOPIC = read_required("GORUSH_IOS_TOPIC") if GORUSH_URL else ""
 PUSH_GATEWAY = (
     "cabas.notifications.gorush.GorushPushGateway"
     if GORUSH_URL
@@ -179,14 +235,14 @@ PUSH_GATEWAY = (
 )
 
 PAYOUT_GATEWAY = "cabas.wallet.sepa.SepaPayoutGateway"
-PAYOUT_IBAN: str = env.str("PAYOUT_IBAN")
+PAYOUT_IBAN = read_required("PAYOUT_IBAN")
 PAYOUT_BIC: str = env.str("PAYOUT_BIC", default="")
 
-vars().update(env.email("EMAIL_URL"))
+vars().update(env.email_url_config(read_required("EMAIL_URL")))
 EMAIL_TIMEOUT = 10
 
 # The company that runs the service, as shown in the terms, in mail and on bank transfers.
-OPERATOR_NAME: str = env.str("OPERATOR_NAME")
-OPERATOR_ADDRESS: str = env.str("OPERATOR_ADDRESS")
-OPERATOR_EMAIL: str = env.str("OPERATOR_EMAIL")
+OPERATOR_NAME = read_required("OPERATOR_NAME")
+OPERATOR_ADDRESS = read_required("OPERATOR_ADDRESS")
+OPERATOR_EMAIL = read_required("OPERATOR_EMAIL")
 DEFAULT_FROM_EMAIL = OPERATOR_EMAIL

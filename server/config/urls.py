@@ -1,6 +1,8 @@
 from django.contrib import admin
 from django.urls import include, path
 
+from config.health import report_health, report_readiness
+
 admin.site.site_header = "Cabas administration"
 admin.site.site_title = "Cabas"
 admin.site.site_url = None
@@ -9,6 +11,8 @@ urlpatterns = [
     path("", include("cabas.api.urls")),
     path("", include("cabas.tracking.urls")),
     path("", include("cabas.accounts.urls")),
+    path("health", report_health, name="health"),
+    path("ready", report_readiness),
     path("admin/", admin.site.urls),
 ]
 
