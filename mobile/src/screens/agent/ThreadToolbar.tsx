@@ -35,7 +35,7 @@ export function ThreadToolbar({ thread, lastMessageId }: ThreadToolbarProps): Re
     return (
       <View style={[styles.toolbar, styles.resolved]}>
         <Pill tone="success" icon={Check} label={t('agent.thread.resolved')} />
-        <Text variant="small" tone="secondary" style={styles.status}>
+        <Text variant="small" tone="secondary" style={styles.hint}>
           {t('agent.thread.reopenHint')}
         </Text>
       </View>
@@ -43,27 +43,29 @@ export function ThreadToolbar({ thread, lastMessageId }: ThreadToolbarProps): Re
   }
   return (
     <View style={styles.toolbar}>
-      <Text variant="small" tone="secondary" numberOfLines={2} style={styles.status}>
+      <Text variant="small" tone="secondary" style={styles.assignee}>
         {assignee
           ? t('agent.thread.assignedTo', { name: assignee.firstName })
           : t('agent.thread.unassigned')}
       </Text>
-      <Button
-        compact
-        variant="text"
-        label={t(`agent.thread.${assignmentAction}`)}
-        loading={assignment.isPending}
-        disabled={isOffline}
-        onPress={() => assignment.mutate(assignmentAction, callbacks)}
-      />
-      <Button
-        compact
-        variant="secondary"
-        label={t('agent.thread.resolve')}
-        loading={resolution.isPending}
-        disabled={isOffline}
-        onPress={() => resolution.mutate({ lastMessageId }, callbacks)}
-      />
+      <View style={styles.buttons}>
+        <Button
+          compact
+          variant="text"
+          label={t(`agent.thread.${assignmentAction}`)}
+          loading={assignment.isPending}
+          disabled={isOffline}
+          onPress={() => assignment.mutate(assignmentAction, callbacks)}
+        />
+        <Button
+          compact
+          variant="secondary"
+          label={t('agent.thread.resolve')}
+          loading={resolution.isPending}
+          disabled={isOffline}
+          onPress={() => resolution.mutate({ lastMessageId }, callbacks)}
+        />
+      </View>
     </View>
   );
 }
@@ -71,11 +73,14 @@ export function ThreadToolbar({ thread, lastMessageId }: ThreadToolbarProps): Re
 const styles = StyleSheet.create({
   toolbar: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     paddingLeft: spacing.lg,
     paddingRight: spacing.md,
     paddingVertical: spacing.sm,
   },
   resolved: { gap: spacing.md, paddingVertical: spacing.md },
-  status: { flex: 1 },
+  hint: { flex: 1 },
+  assignee: { flexGrow: 1, flexShrink: 1 },
+  buttons: { flexDirection: 'row', marginLeft: 'auto' },
 });
