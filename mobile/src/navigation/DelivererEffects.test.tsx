@@ -13,6 +13,7 @@ import { readRecipients } from '../services/recipientStorage';
 
 import { DelivererEffects } from './DelivererEffects';
 
+const SWITCH_LABEL = 'Share my arrival time';
 const RECIPIENT = { firstName: 'Léa', address: '8 rue des Tilleuls' };
 const DELIVERY = { id: 'delivery-1', status: 'collected', recipient: RECIPIENT };
 
@@ -29,7 +30,7 @@ function renderEffects() {
 }
 
 async function answerDisclosure(buttonName: string): Promise<void> {
-  fireEvent(await screen.findByRole('switch'), 'valueChange', true);
+  fireEvent(await screen.findByLabelText(SWITCH_LABEL), 'valueChange', true);
   const button = await screen.findByRole('button', { name: buttonName });
   await act(async () => fireEvent.press(button));
 }
@@ -85,7 +86,7 @@ describe('background location', () => {
   test('stops when the switch is turned off', async () => {
     await renderWhileTracking();
 
-    fireEvent(screen.getByRole('switch'), 'valueChange', false);
+    fireEvent(screen.getByLabelText(SWITCH_LABEL), 'valueChange', false);
 
     await waitFor(() => expect(device.backgroundLocation.stop).toHaveBeenCalled());
   });

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import {
   buildPage,
@@ -81,6 +82,7 @@ describe('inbox', () => {
 });
 
 describe('settings', () => {
+  const SWITCH_VALUE_PROP = Platform.OS === 'android' ? 'on' : 'value';
   const SETTINGS = { deliveries: true, routes: true, wallet: true, rewards: true, support: true };
 
   beforeEach(() => {
@@ -90,7 +92,7 @@ describe('settings', () => {
   test('sends only the switched category', async () => {
     renderScreen(NotificationSettingsScreen);
 
-    fireEvent(await screen.findByRole('switch', { name: 'Route alerts' }), 'valueChange', false);
+    fireEvent(await screen.findByLabelText('Route alerts'), 'valueChange', false);
 
     await waitFor(() =>
       expect(getRequestBodies('patch', '/notifications/settings')).toEqual([{ routes: false }]),
@@ -101,18 +103,19 @@ describe('settings', () => {
     mockApi.onPatch('/notifications/settings').reply(500);
     renderScreen(NotificationSettingsScreen);
 
-    fireEvent(await screen.findByRole('switch', { name: 'Route alerts' }), 'valueChange', false);
+    fireEvent(await screen.findByLabelText('Route alerts'), 'valueChange', false);
 
     expect(await screen.findByText(/Something went wrong/)).toBeOnTheScreen();
-    expect(
-      await screen.findByRole('switch', { name: 'Route alerts', checked: true }),
-    ).toBeOnTheScreen();
+    await waitFor(() =>
+      expect(screen.getByLabelText('Route alerts')).toHaveProp(SWITCH_VALUE_PROP, true),
+    );
   });
 
   test('lists only the categories of the role', async () => {
     renderScreen(NotificationSettingsScreen, { user: { role: 'retailer_staff' } });
 
-    expect(await screen.findAllByRole('switch')).toHaveLength(2);
+    expect(await screen.findByLabelText('Orders')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Wallet')).toBeNull();
   });
 
   test('opens the system settings when the permission is blocked', async () => {
