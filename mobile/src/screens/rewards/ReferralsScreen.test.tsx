@@ -38,8 +38,9 @@ test('shows the empty state without a referral', async () => {
 
 test('copies the referral code', async () => {
   const { device } = renderReferrals();
+  await screen.findByText('No referrals yet');
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Copy my referral code' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Copy my referral code' }));
 
   expect(await screen.findByText('Code copied')).toBeOnTheScreen();
   expect(device.clipboard.copyText).toHaveBeenCalledWith('K7M2QX9D');
@@ -47,8 +48,9 @@ test('copies the referral code', async () => {
 
 test('shares an invitation that holds the referral code', async () => {
   const { device } = renderReferrals();
+  await screen.findByText('No referrals yet');
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Invite a friend' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Invite a friend' }));
 
   expect(device.sharing.shareText).toHaveBeenCalledWith(expect.stringContaining('K7M2QX9D'));
 });
