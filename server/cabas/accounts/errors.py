@@ -13,6 +13,11 @@ class InvalidCredentialsError(UnauthenticatedError):
     message = _("The e-mail or password is incorrect.")
 
 
+class AccountClosedError(ForbiddenError):
+    code = "account_closed"
+    message = _("This account has been closed. Contact your Cabas administrator.")
+
+
 class WrongPasswordError(InvalidInputError):
     code = "wrong_password"
     field = "password"

@@ -91,6 +91,11 @@ class User(UuidModel, AbstractBaseUser):
         """Whether the user can open the admin site."""
         return self.role == Role.OPERATOR and self.status == UserStatus.ACTIVE
 
+    @property
+    def is_closed(self) -> bool:
+        """Whether the operator has suspended this account. A suspended deliverer keeps access."""
+        return self.status == UserStatus.SUSPENDED and self.role != Role.DELIVERER
+
     def has_perm(self, perm: str, obj: Any = None) -> bool:
         return self.is_staff
 

@@ -5,6 +5,7 @@ from django.db import transaction
 
 from cabas.accounts.codes import check_code, redeem_code, send_code
 from cabas.accounts.errors import (
+    AccountClosedError,
     ExpiredCodeError,
     InvalidCodeError,
     InvalidCredentialsError,
@@ -27,6 +28,8 @@ def authenticate_user(*, email: str, password: str) -> User:
     if user is None or user.role == Role.OPERATOR or user.status == UserStatus.DELETED:
         raise InvalidCredentialsError
     reset_rate_limit(LOGINS_PER_EMAIL, email)
+    if user.is_closed:
+        raise AccountClosedError
     return user
 
 
@@ -57,7 +60,7 @@ def request_password_reset(*, email: str) -> None:
     """Send a code to a deliverer, or a link to staff or an agent. Silent for any other `email`."""
     consume_rate_limit(RESETS_PER_EMAIL, email)
     user = User.objects.filter(email=email, status__in=LIVE_STATUSES).first()
-    if user is None or user.role == Role.OPERATOR:
+    if user is None or user.role == Role.OPERATOR or user.is_closed:
         return
     if user.role == Role.DELIVERER:
         # Reporting the phone's limit would reveal that the account exists.

@@ -30,6 +30,8 @@ def authenticate_token(token: str) -> AuthToken | None:
         )
     except AuthToken.DoesNotExist:
         return None
+    if auth_token.user.is_closed:
+        return None
     if auth_token.last_used_at < now - LAST_USE_RESOLUTION:
         AuthToken.objects.filter(id=auth_token.id).update(last_used_at=now)
     return auth_token

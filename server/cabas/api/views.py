@@ -126,7 +126,6 @@ class DelivererView(AuthenticatedView):
 
 class StoreView(AuthenticatedView):
     roles = (Role.RETAILER_STAFF,)
-    statuses = (UserStatus.ACTIVE,)
 
     @cached_property
     def store(self) -> Store:
@@ -138,4 +137,3 @@ class StoreView(AuthenticatedView):
 
 class AgentView(AuthenticatedView):
     roles = (Role.AGENT,)
-    statuses = (UserStatus.ACTIVE,)

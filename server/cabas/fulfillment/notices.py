@@ -3,6 +3,7 @@
 from collections.abc import Iterable
 from uuid import UUID
 
+from cabas.accounts.models import UserStatus
 from cabas.deliveries.models import Delivery
 from cabas.notifications.kinds import NotificationKind
 from cabas.notifications.services import notify_users
@@ -15,7 +16,9 @@ def notify_deliverer(*, delivery: Delivery, kind: NotificationKind) -> None:
 
 
 def notify_store(*, delivery: Delivery, kind: NotificationKind) -> None:
-    staff_members = StaffMember.objects.filter(store_id=delivery.store_id)
+    staff_members = StaffMember.objects.filter(
+        store_id=delivery.store_id, user__status=UserStatus.ACTIVE
+    )
     _notify_about(delivery, staff_members.values_list("user_id", flat=True), kind)
 
 

@@ -1,5 +1,6 @@
 from datetime import timedelta
 
+import pytest
 from django.utils import timezone
 
 from cabas.accounts.codes import CODE_LIFETIME
@@ -46,6 +47,14 @@ def test_login_gives_a_suspended_user_the_reason(db):
     user = DelivererFactory(status=UserStatus.SUSPENDED, suspension_reason="Three no-shows")
 
     assert log_in(user.email).json()["user"]["suspensionReason"] == "Three no-shows"
+
+
+@pytest.mark.parametrize("role", [Role.RETAILER_STAFF, Role.AGENT])
+def test_login_refuses_suspended_staff_and_agents(db, role):
+    user = UserFactory(role=role, status=UserStatus.SUSPENDED)
+
+    assert log_in(user.email).json()["code"] == "account_closed"
+    assert not AuthToken.objects.exists()
 
 
 def test_login_is_rate_limited_per_account_across_addresses(deliverer):

@@ -13,7 +13,7 @@ from tests.stores.factories import StaffFactory
 
 pytestmark = pytest.mark.django_db
 
-PUBLIC = ("anonymous", "unverified", "deliverer", "staff", "agent", "operator")
+PUBLIC = ("anonymous", "unverified", "deliverer", "staff", "agent", "suspended_agent", "operator")
 ANY_ACCOUNT = ("unverified", "deliverer", "staff", "agent")
 VERIFIED = ("deliverer", "staff", "agent")
 ANY_DELIVERER = ("unverified", "deliverer")
@@ -141,6 +141,7 @@ USER_FACTORIES = {
     "deliverer": DelivererFactory,
     "staff": StaffFactory,
     "agent": AgentFactory,
+    "suspended_agent": lambda: AgentFactory(status=UserStatus.SUSPENDED),
     "operator": lambda: UserFactory(role=Role.OPERATOR),
 }
 

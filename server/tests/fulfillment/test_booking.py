@@ -17,6 +17,7 @@ from tests.fulfillment.helpers import (
 )
 from tests.helpers import build_client, run_concurrently
 from tests.routes.factories import RouteFactory
+from tests.stores.factories import StaffFactory
 
 pytestmark = pytest.mark.django_db
 
@@ -234,3 +235,12 @@ def test_action_returns_404_for_another_deliverers_booking(deliverer_client, act
 
     assert get_refusal(response) == (404, "booking_not_found")
     assert list_event_types(delivery) == []
+
+
+def test_book_does_not_notify_suspended_staff(deliverer_client, store):
+    suspended_staff = StaffFactory(store=store, status="suspended")
+
+    response = post_action(deliverer_client, DeliveryFactory(store=store), "book")
+
+    assert response.status_code == 200
+    assert list_notification_kinds(suspended_staff) == []
