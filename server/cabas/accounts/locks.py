@@ -6,7 +6,7 @@ The locks are FOR NO KEY UPDATE, so inserting a row that references a locked use
 from collections.abc import Iterable
 from uuid import UUID
 
-from cabas.accounts.models import User
+from cabas.accounts.models import User, UserStatus
 
 
 def lock_users(user_ids: Iterable[UUID]) -> dict[UUID, User]:
@@ -16,3 +16,9 @@ def lock_users(user_ids: Iterable[UUID]) -> dict[UUID, User]:
 
 def lock_user(user_id: UUID) -> User:
     return User.objects.select_for_update(no_key=True).get(id=user_id)
+
+
+def lock_undeleted_user(user_id: UUID) -> User:
+    """Raise `User.DoesNotExist` if the account was deleted before the lock was granted."""
+    users = User.objects.select_for_update(no_key=True).exclude(status=UserStatus.DELETED)
+    return users.get(id=user_id)

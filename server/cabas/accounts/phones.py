@@ -2,8 +2,8 @@ from django.conf import settings
 from django.db import IntegrityError, transaction
 
 from cabas.accounts.codes import check_code, redeem_code, send_code
-from cabas.accounts.errors import ExpiredCodeError, PhoneTakenError
-from cabas.accounts.locks import lock_user
+from cabas.accounts.errors import PhoneTakenError
+from cabas.accounts.locks import lock_undeleted_user, lock_user
 from cabas.accounts.models import LIVE_STATUSES, CodePurpose, User, UserStatus, VerifiedPhone
 from cabas.accounts.passwords import check_current_password
 from cabas.core.hashing import compute_digest
@@ -43,9 +43,7 @@ def verify_phone(*, user: User, code: str) -> User:
     """Make the phone that received `code` the verified phone of `user`."""
     stored_code = check_code(user=user, purpose=CodePurpose.VERIFY_PHONE, code=code)
     with transaction.atomic():
-        user = lock_user(user.id)
-        if user.status == UserStatus.DELETED:
-            raise ExpiredCodeError
+        user = lock_undeleted_user(user.id)
         redeem_code(stored_code)
         # A reset code sent to the previous phone must stop working.
         user.verification_codes.all().delete()

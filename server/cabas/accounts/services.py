@@ -5,10 +5,9 @@ from typing import TypedDict, Unpack
 from django.db import transaction
 
 from cabas.accounts.emails import save_user_with_email
-from cabas.accounts.locks import lock_user
+from cabas.accounts.locks import lock_undeleted_user
 from cabas.accounts.models import User, UserStatus
 from cabas.accounts.passwords import check_current_password
-from cabas.core.errors import UnauthenticatedError
 from cabas.core.live import Topic, get_user_group, publish_change
 
 
@@ -21,7 +20,7 @@ class ProfileChanges(TypedDict, total=False):
 
 @transaction.atomic
 def update_profile(*, user: User, **changes: Unpack[ProfileChanges]) -> User:
-    user = _lock_undeleted_user(user)
+    user = lock_undeleted_user(user.id)
     for field_name, value in changes.items():
         setattr(user, field_name, value)
     user.save(update_fields=list(changes))
@@ -33,7 +32,7 @@ def update_profile(*, user: User, **changes: Unpack[ProfileChanges]) -> User:
 def change_email(*, user: User, email: str, password: str) -> User:
     check_current_password(user=user, password=password)
     with transaction.atomic():
-        user = _lock_undeleted_user(user)
+        user = lock_undeleted_user(user.id)
         save_user_with_email(user=user, email=email)
         publish_change(get_user_group(user.id), Topic.ACCOUNT)
     return user
@@ -54,10 +53,3 @@ def _set_status(user: User, status: UserStatus, suspension_reason: str) -> None:
     user.suspension_reason = suspension_reason
     user.save(update_fields=["status", "suspension_reason"])
     publish_change(get_user_group(user.id), Topic.ACCOUNT)
-
-
-def _lock_undeleted_user(user: User) -> User:
-    locked_user = lock_user(user.id)
-    if locked_user.status == UserStatus.DELETED:
-        raise UnauthenticatedError
-    return locked_user

@@ -2,7 +2,7 @@
 
 from django.db import transaction
 
-from cabas.accounts.locks import lock_user
+from cabas.accounts.locks import lock_undeleted_user
 from cabas.accounts.models import User, UserStatus
 from cabas.accounts.services import reinstate_user, suspend_user
 from cabas.deliveries.errors import InvalidTransitionError
@@ -57,7 +57,7 @@ def release_booking(*, delivery: Delivery, actor: User, reason: str) -> Delivery
 @transaction.atomic
 def suspend_deliverer(*, user: User, actor: User, reason: str) -> User:
     """Suspend `user` and release their uncollected bookings. A repeat changes nothing."""
-    user = lock_user(user.id)
+    user = lock_undeleted_user(user.id)
     if user.status == UserStatus.SUSPENDED:
         return user
     suspend_user(user=user, reason=reason)
@@ -73,7 +73,7 @@ def suspend_deliverer(*, user: User, actor: User, reason: str) -> User:
 
 @transaction.atomic
 def reinstate_deliverer(*, user: User) -> User:
-    user = lock_user(user.id)
+    user = lock_undeleted_user(user.id)
     if user.status == UserStatus.ACTIVE:
         return user
     reinstate_user(user=user)

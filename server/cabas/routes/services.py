@@ -5,11 +5,11 @@ from uuid import UUID
 
 from django.db import transaction
 
-from cabas.accounts.locks import lock_user
-from cabas.accounts.models import User, UserStatus
+from cabas.accounts.locks import lock_undeleted_user
+from cabas.accounts.models import User
 from cabas.badges.models import BadgeCode
 from cabas.badges.services import award_badge
-from cabas.core.errors import InvalidInputError, UnauthenticatedError
+from cabas.core.errors import InvalidInputError
 from cabas.core.live import Topic, get_user_group, publish_change
 from cabas.geography.locations import find_main_town, resolve_location
 from cabas.routes.errors import RouteLimitError
@@ -41,9 +41,7 @@ class RouteFields(TypedDict, total=False):
 @transaction.atomic
 def create_route(*, user: User, **fields: Unpack[RouteFields]) -> Route:
     columns = _build_columns(fields)
-    user = lock_user(user.id)
-    if user.status == UserStatus.DELETED:
-        raise UnauthenticatedError
+    user = lock_undeleted_user(user.id)
     if user.routes.count() >= MAX_ROUTE_COUNT:
         raise RouteLimitError
     route = Route.objects.create(user=user, **columns)

@@ -1,5 +1,6 @@
 import pytest
 
+from cabas.accounts.models import User, UserStatus
 from cabas.core.errors import ConflictError
 from cabas.deliveries.models import LateCancellation
 from cabas.fulfillment import agent_actions
@@ -122,3 +123,21 @@ def test_reinstatement_allows_booking_again(agent, deliverer, deliverer_client):
     agent_actions.reinstate_deliverer(user=deliverer)
 
     assert post_action(deliverer_client, DeliveryFactory(), "book").status_code == 200
+
+
+def test_suspension_is_refused_when_the_account_was_deleted_meanwhile(agent, deliverer):
+    User.objects.filter(id=deliverer.id).update(status=UserStatus.DELETED)
+
+    with pytest.raises(User.DoesNotExist):
+        agent_actions.suspend_deliverer(user=deliverer, actor=agent, reason=REASON)
+
+    assert User.objects.get(id=deliverer.id).status == UserStatus.DELETED
+
+
+def test_reinstatement_is_refused_when_the_account_was_deleted_meanwhile(deliverer):
+    User.objects.filter(id=deliverer.id).update(status=UserStatus.DELETED)
+
+    with pytest.raises(User.DoesNotExist):
+        agent_actions.reinstate_deliverer(user=deliverer)
+
+    assert User.objects.get(id=deliverer.id).status == UserStatus.DELETED
