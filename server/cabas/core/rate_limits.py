@@ -42,7 +42,8 @@ def consume_rate_limit(limit: RateLimit, key: str) -> None:
 
 
 def reset_rate_limit(limit: RateLimit, key: str) -> None:
-    RateLimitCounter.objects.filter(key_digest=compute_digest(limit.scope, key)).delete()
+    # Deleting the row could make a concurrent `get_or_create` fail both its insert and its read.
+    RateLimitCounter.objects.filter(key_digest=compute_digest(limit.scope, key)).update(count=0)
 
 
 def get_client_ip(request: HttpRequest) -> str:

@@ -4,6 +4,7 @@ import pytest
 
 from cabas.accounts.models import Role, User, UserStatus
 from cabas.sms.models import OutboxSms
+from cabas.sms.tasks import send_due_sms
 from tests.accounts.factories import PASSWORD, DelivererFactory
 from tests.helpers import build_client, run_concurrently
 
@@ -165,3 +166,10 @@ def test_sign_up_keeps_one_account_when_sent_in_parallel():
 
     assert {response.status_code for response in responses} <= {201, 422}
     assert User.objects.count() == 1
+
+
+@pytest.mark.django_db(transaction=True)
+def test_sign_up_succeeds_when_a_repeat_replaces_it_right_after_the_commit(monkeypatch):
+    monkeypatch.setattr(send_due_sms, "delay", lambda: User.objects.all().delete())
+
+    assert sign_up(build_client()).status_code == 201

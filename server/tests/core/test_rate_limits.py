@@ -5,7 +5,7 @@ from django.utils import timezone
 
 from cabas.core.errors import RateLimitedError
 from cabas.core.models import RateLimitCounter
-from cabas.core.rate_limits import RateLimit, consume_rate_limit, get_client_ip
+from cabas.core.rate_limits import RateLimit, consume_rate_limit, get_client_ip, reset_rate_limit
 from cabas.core.tasks import delete_expired_records
 from tests.helpers import run_concurrently
 
@@ -23,6 +23,18 @@ def try_consume():
 @pytest.mark.django_db(transaction=True)
 def test_parallel_requests_cannot_exceed_the_limit():
     assert sum(run_concurrently([try_consume] * 16)) == LIMIT.max_count
+
+
+@pytest.mark.django_db(transaction=True)
+def test_parallel_resets_do_not_fail_a_count():
+    def consume_and_reset():
+        for _ in range(30):
+            consume_rate_limit(LIMIT, "key")
+            reset_rate_limit(LIMIT, "key")
+
+    run_concurrently([consume_and_reset] * LIMIT.max_count)
+
+    assert try_consume()
 
 
 def test_limit_resets_after_its_window(db, time_machine):

@@ -1,5 +1,6 @@
 from typing import Any, cast
 
+from django.db import transaction
 from django.urls import path
 from django.utils.translation import get_language_from_request
 from drf_spectacular.utils import extend_schema
@@ -45,8 +46,10 @@ class SignUpView(CredentialsView):
     def post(self, request: Request) -> Response:
         """Create a deliverer in `pending_phone`, and send a verification code by SMS."""
         body = self.validate_body(SignUpSerializer)
-        user = sign_up_deliverer(language=get_language_from_request(request), **body)
-        return self.respond_with_session(user, status.HTTP_201_CREATED)
+        # Once the user commits, a second sign-up can delete it, so the session commits with it.
+        with transaction.atomic():
+            user = sign_up_deliverer(language=get_language_from_request(request), **body)
+            return self.respond_with_session(user, status.HTTP_201_CREATED)
 
 
 class LoginView(CredentialsView):
