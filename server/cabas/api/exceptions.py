@@ -53,7 +53,9 @@ def flatten_field_errors(detail: Any, path: str = "") -> Iterator[tuple[str, lis
     if isinstance(detail, str):
         detail = [detail]
     if isinstance(detail, list) and all(isinstance(item, str) for item in detail):
-        yield path or "non_field_errors", [str(message) for message in detail]
+        # A message can quote the input, and UTF-8 cannot encode a lone surrogate.
+        messages = [message.encode(errors="replace").decode() for message in detail]
+        yield path or "non_field_errors", messages
         return
     for key, child in detail.items() if isinstance(detail, dict) else enumerate(detail):
         yield from flatten_field_errors(child, f"{path}.{key}" if path else str(key))

@@ -32,6 +32,8 @@ class JsonRenderer(renderers.JSONRenderer):
 
 
 class JsonParser(parsers.JSONParser):
+    """Accepts only a JSON object."""
+
     def parse(
         self,
         stream: IO[Any],
@@ -39,9 +41,12 @@ class JsonParser(parsers.JSONParser):
         parser_context: Mapping[str, Any] | None = None,
     ) -> Any:
         try:
-            return underscoreize(super().parse(stream, media_type, parser_context))
+            body = underscoreize(super().parse(stream, media_type, parser_context))
         except RecursionError as error:
             raise MalformedBodyError from error
+        if not isinstance(body, dict):
+            raise MalformedBodyError
+        return body
 
 
 class JsonNegotiation(negotiation.DefaultContentNegotiation):

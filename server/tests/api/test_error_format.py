@@ -57,3 +57,20 @@ def test_cursor_with_an_invalid_position_returns_422(deliverer_client):
 
 def test_responses_are_not_cacheable(deliverer_client):
     assert deliverer_client.get("/account")["Cache-Control"] == "no-store"
+
+
+@pytest.mark.parametrize("body", ["[]", "null", "7"])
+def test_json_other_than_an_object_returns_422_with_an_idempotency_key(staff_client, body):
+    response = staff_client.post(
+        "/store/deliveries", body, content_type="application/json", headers={"Idempotency-Key": "1"}
+    )
+
+    assert (response.status_code, response.json()["code"]) == (422, "malformed_body")
+
+
+def test_choice_with_a_lone_surrogate_returns_422(deliverer_client):
+    body = r'{"language": "\ud83d"}'
+
+    response = deliverer_client.patch("/account", body, content_type="application/json")
+
+    assert (response.status_code, list(response.json()["fieldErrors"])) == (422, ["language"])
