@@ -4,6 +4,7 @@ import math
 from typing import Any
 
 from rest_framework import serializers
+from rest_framework.fields import empty
 
 from cabas.core.phones import parse_mobile_phone
 
@@ -14,6 +15,16 @@ class MobilePhoneField(serializers.CharField):
 
     def to_internal_value(self, data: Any) -> str:
         return parse_mobile_phone(super().to_internal_value(data))
+
+
+class OptionalTextField(serializers.CharField):
+    """Reads a missing or null value as an empty string."""
+
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(allow_blank=True, allow_null=True, default="", **kwargs)
+
+    def run_validation(self, data: Any = empty) -> str:
+        return super().run_validation(data) or ""
 
 
 class FiniteFloatField(serializers.FloatField):

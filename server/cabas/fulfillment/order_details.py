@@ -10,7 +10,7 @@ from django.utils.translation import gettext, gettext_lazy
 from rest_framework import serializers
 
 from cabas.core.errors import InvalidInputError
-from cabas.core.fields import LatitudeField, LongitudeField, MobilePhoneField
+from cabas.core.fields import LatitudeField, LongitudeField, MobilePhoneField, OptionalTextField
 from cabas.deliveries.models import (
     BOOKING_CUTOFF,
     MAX_BAGS,
@@ -79,7 +79,7 @@ class OrderDetailsSerializer(serializers.Serializer[Any]):
     recipient_phone = MobilePhoneField()
     address = serializers.CharField(max_length=200)
     postal_code = serializers.CharField(max_length=10)
-    town = serializers.CharField(max_length=100, allow_blank=True, default="")
+    town = OptionalTextField(max_length=100)
     lat = LatitudeField(allow_null=True, default=None)
     lon = LongitudeField(allow_null=True, default=None)
     window_start = StoreDateTimeField()
@@ -87,8 +87,8 @@ class OrderDetailsSerializer(serializers.Serializer[Any]):
     bags = serializers.IntegerField(min_value=MIN_BAGS, max_value=MAX_BAGS)
     weight_class = serializers.ChoiceField(WeightClass.choices)
     tip_cents = TipCentsField()
-    retailer_notes = serializers.CharField(max_length=500, allow_blank=True, default="")
-    access_notes = serializers.CharField(max_length=500, allow_blank=True, default="")
+    retailer_notes = OptionalTextField(max_length=500)
+    access_notes = OptionalTextField(max_length=500)
     requires_age_check = serializers.BooleanField(default=False)
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:

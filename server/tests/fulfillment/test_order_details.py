@@ -62,3 +62,8 @@ def test_invalid_input_names_its_field(overrides, expected_field):
         build_details(STORE, **{**WINDOW, **overrides})
 
     assert list(raised.value.detail) == [expected_field]
+
+
+@pytest.mark.parametrize("field_name", ["retailer_notes", "access_notes"])
+def test_null_notes_are_read_as_empty(store, field_name):
+    assert getattr(build_details(store, **{field_name: None}), field_name) == ""

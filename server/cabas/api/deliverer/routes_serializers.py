@@ -3,7 +3,7 @@ from typing import Any
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
-from cabas.core.fields import LatitudeField, LongitudeField
+from cabas.core.fields import LatitudeField, LongitudeField, OptionalTextField
 from cabas.geography.distance import Point
 from cabas.geography.towns import is_town_centre
 from cabas.routes.models import Route
@@ -15,8 +15,8 @@ TIME_FORMAT = "%H:%M"
 
 class RouteEndpointInputSerializer(serializers.Serializer[Any]):
     postal_code = serializers.CharField(max_length=12)
-    town = serializers.CharField(max_length=100, required=False, allow_blank=True)
-    address = serializers.CharField(max_length=200, required=False, allow_blank=True)
+    town = OptionalTextField(max_length=100)
+    address = OptionalTextField(max_length=200)
     lat = LatitudeField(required=False, allow_null=True)
     lon = LongitudeField(required=False, allow_null=True)
 
