@@ -9,6 +9,7 @@ from cabas.accounts.models import User
 from cabas.deliveries.models import AWAITING_PICKUP_STATUSES, Delivery, DeliveryStatus
 
 RECIPIENT_ACCESS_AFTER_DELIVERY = timedelta(hours=24)
+NAME_TITLES = {"m", "mme", "mlle", "monsieur", "madame", "mr", "mrs", "ms", "miss", "dr"}
 PUBLIC_STATUSES = (DeliveryStatus.OPEN, DeliveryStatus.CANCELLED, DeliveryStatus.EXPIRED)
 
 
@@ -43,7 +44,7 @@ def get_recipient(*, delivery: Delivery, viewer: User) -> Recipient | None:
     if delivery.deliverer_id != viewer.id or not _is_recipient_visible(delivery):
         return None
     return Recipient(
-        first_name=delivery.recipient_name.partition(" ")[0],
+        first_name=_extract_first_name(delivery.recipient_name),
         phone=delivery.recipient_phone,
         address=delivery.address,
         postal_code=delivery.postal_code,
@@ -53,6 +54,13 @@ def get_recipient(*, delivery: Delivery, viewer: User) -> Recipient | None:
         has_pin=delivery.has_pin,
         access_notes=delivery.access_notes,
     )
+
+
+def _extract_first_name(full_name: str) -> str:
+    """Return the first word or, after a title, the first two: "Mme" alone identifies nobody."""
+    words = full_name.split()
+    has_title = bool(words) and words[0].rstrip(".").casefold() in NAME_TITLES
+    return " ".join(words[: 2 if has_title else 1])
 
 
 def _is_recipient_visible(delivery: Delivery) -> bool:

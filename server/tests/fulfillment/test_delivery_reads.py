@@ -51,6 +51,13 @@ def test_detail_shows_the_recipient_without_the_surname_once_collected(deliverer
     assert set(PRIVATE_TEXTS) - set(find_private_texts(get_detail(delivery))) == {"Moreau"}
 
 
+@pytest.mark.parametrize("name", ["Mme Moreau", "M. Moreau"])
+def test_detail_shows_the_name_that_follows_a_title(deliverer, get_detail, name):
+    delivery = DeliveryFactory(collected=True, deliverer=deliverer, recipient_name=name)
+
+    assert get_detail(delivery).json()["recipient"]["firstName"] == name
+
+
 @pytest.mark.parametrize(("age_hours", "is_visible"), [(23, True), (25, False)])
 def test_detail_shows_the_recipient_for_24_hours_after_delivery(
     deliverer, get_detail, age_hours, is_visible
