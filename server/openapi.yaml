@@ -4458,6 +4458,7 @@ components:
           maxLength: 10
         town:
           type: string
+          nullable: true
           default: ''
           maxLength: 100
         lat:
@@ -4494,10 +4495,12 @@ components:
           minimum: 100
         retailerNotes:
           type: string
+          nullable: true
           default: ''
           maxLength: 500
         accessNotes:
           type: string
+          nullable: true
           default: ''
           maxLength: 500
         requiresAgeCheck:
@@ -5241,9 +5244,13 @@ components:
           maxLength: 12
         town:
           type: string
+          nullable: true
+          default: ''
           maxLength: 100
         address:
           type: string
+          nullable: true
+          default: ''
           maxLength: 200
         lat:
           type: number

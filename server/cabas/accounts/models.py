@@ -85,6 +85,7 @@ class User(UuidModel, AbstractBaseUser):
                 name="user_verified_phone_unique",
             ),
         ]
+        indexes = [models.Index(fields=["role", "status"], name="user_by_role")]
 
     @property
     def is_staff(self) -> bool:

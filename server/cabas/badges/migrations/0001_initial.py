@@ -37,6 +37,7 @@ class Migration(migrations.Migration):
                     ),
                 ),
                 ("earned_at", models.DateTimeField(default=django.utils.timezone.now)),
+                ("celebrated_at", models.DateTimeField(null=True)),
                 (
                     "user",
                     models.ForeignKey(
