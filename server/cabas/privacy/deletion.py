@@ -1,5 +1,6 @@
 from uuid import uuid4
 
+from axes.models import AccessAttempt
 from django.db import transaction
 
 from cabas.accounts.locks import lock_user
@@ -16,8 +17,8 @@ from cabas.notifications.models import MutedCategory
 from cabas.privacy.errors import ActiveDeliveriesError, BalanceNotEmptyError
 from cabas.privacy.selectors import get_deletion_blockers
 from cabas.sms.models import OutboxSms
+from cabas.support.erasure import erase_support_data
 from cabas.support.models import AgentAction
-from cabas.support.services import erase_user_threads
 from cabas.wallet import adjustments
 from cabas.wallet.bank_accounts import delete_bank_account
 
@@ -46,8 +47,9 @@ def _delete_owned_records(user: User) -> None:
     phones = [user.phone, *user.verification_codes.values_list("phone", flat=True)]
     OutboxSms.objects.filter(to__in=phones).delete()
     revoke_credentials(user=user)
+    AccessAttempt.objects.filter(username__iexact=user.email).delete()  # Failed admin logins.
     delete_bank_account(user=user)
-    erase_user_threads(user=user)
+    erase_support_data(user=user)
     user.routes.all().delete()
     user.badges.all().delete()
     user.late_cancellations.all().delete()

@@ -1,3 +1,5 @@
+from uuid import UUID
+
 from django.db import models
 from django.db.models import Q
 from django.utils import timezone
@@ -56,8 +58,12 @@ class MessageKind(models.TextChoices):
     RESOLUTION = "resolution"  # A system entry: an agent resolved the thread.
 
 
+def build_photo_directory(user_id: UUID) -> str:
+    return f"chat/{user_id}"
+
+
 def build_photo_path(message: "ChatMessage", filename: str) -> str:
-    return f"chat/{message.id.hex[:2]}/{message.id}.jpg"
+    return f"{build_photo_directory(message.thread.user_id)}/{message.id}.jpg"
 
 
 class ChatMessage(UuidModel):

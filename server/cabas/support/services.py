@@ -2,11 +2,9 @@
 
 from dataclasses import dataclass
 from datetime import timedelta
-from functools import partial
 from uuid import UUID
 
 from django.core.files.base import File
-from django.core.files.storage import default_storage
 from django.db import transaction
 from django.db.models import QuerySet
 
@@ -21,7 +19,6 @@ from cabas.notifications.services import delete_notifications, notify_users
 from cabas.support.audit import record_agent_action
 from cabas.support.errors import EmptyMessageError, ThreadChangedError
 from cabas.support.models import (
-    AgentAction,
     AgentActionType,
     ChatMessage,
     MessageKind,
@@ -173,21 +170,6 @@ def resolve_thread(*, thread: Thread, agent: User, last_message_id: UUID | None 
     _append_message(thread, ChatMessage(kind=MessageKind.RESOLUTION, author=agent))
     delete_notifications(kind=NotificationKind.SUPPORT_REQUEST, subject_id=thread.id)
     _record_thread_action(thread, agent, AgentActionType.RESOLVE_THREAD)
-
-
-@transaction.atomic
-def erase_user_threads(*, user: User) -> None:
-    """Delete the thread of `user` with its messages and, after the commit, its photo files."""
-    photo_messages = ChatMessage.objects.filter(thread__user=user).exclude(photo="")
-    for photo_name in photo_messages.values_list("photo", flat=True):
-        transaction.on_commit(partial(default_storage.delete, photo_name))
-    for thread in Thread.objects.filter(user=user):
-        delete_notifications(kind=NotificationKind.SUPPORT_REQUEST, subject_id=thread.id)
-        thread.delete()
-    # The reason of a wallet adjustment is part of a financial record.
-    actions = AgentAction.objects.filter(user=user).exclude(type=AgentActionType.ADJUST_WALLET)
-    actions.update(reason="")
-    publish_change(AGENTS_GROUP, Topic.INBOX)
 
 
 def _lock_thread(user_id: UUID) -> Thread:

@@ -19,7 +19,7 @@ from tests.wallet.factories import BankAccountFactory
 
 
 @pytest.fixture
-def user_with_history(agent_client):
+def user_with_history(agent_client, anonymous_client):
     """A deliverer who has used every feature. Each free text about them holds "Zéphyrine"."""
     user = DelivererFactory(
         first_name="Zéphyrine",
@@ -39,6 +39,9 @@ def user_with_history(agent_client):
 
     client = build_client(user)
     responses = [
+        anonymous_client.post(
+            "/admin/login/", {"username": user.email, "password": "wrong"}, "multipart"
+        ),
         client.post(f"/deliveries/{imminent_delivery.id}/book"),
         client.post(f"/deliveries/{imminent_delivery.id}/cancel"),
         client.post("/chat", {"text": "I am Zéphyrine", "photo": build_upload()}, "multipart"),

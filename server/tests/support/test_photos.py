@@ -1,11 +1,12 @@
 from io import BytesIO
 
 import pytest
+from django.db import transaction
 from PIL import ExifTags, Image
 
+from cabas.support.erasure import erase_support_data
 from cabas.support.models import ChatMessage, Thread
 from cabas.support.photos import MAX_PHOTO_BYTES, reencode_photo
-from cabas.support.services import erase_user_threads
 from tests.accounts.factories import DelivererFactory
 from tests.helpers import build_client
 from tests.support.factories import build_upload, encode_image
@@ -112,13 +113,27 @@ def test_photo_returns_401_without_token(deliverer_client, anonymous_client):
     assert anonymous_client.get(photo_url).status_code == 401
 
 
-def test_erase_user_threads_deletes_messages_and_files(
+def test_erase_support_data_deletes_messages_and_files(
     deliverer, deliverer_client, list_stored_files, django_capture_on_commit_callbacks
 ):
     post_photo(deliverer_client)
 
     with django_capture_on_commit_callbacks(execute=True):
-        erase_user_threads(user=deliverer)
+        erase_support_data(user=deliverer)
 
     assert not ChatMessage.objects.exists()
+    assert list_stored_files() == []
+
+
+def test_erase_support_data_deletes_a_file_whose_message_was_rolled_back(
+    deliverer, deliverer_client, list_stored_files, django_capture_on_commit_callbacks
+):
+    with transaction.atomic():
+        post_photo(deliverer_client)
+        transaction.set_rollback(True)
+    assert list_stored_files()
+
+    with django_capture_on_commit_callbacks(execute=True):
+        erase_support_data(user=deliverer)
+
     assert list_stored_files() == []

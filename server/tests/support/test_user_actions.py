@@ -1,6 +1,6 @@
 from cabas.accounts.models import Role, UserStatus
+from cabas.support.erasure import erase_support_data
 from cabas.support.models import AgentAction
-from cabas.support.services import erase_user_threads
 from tests.accounts.factories import DelivererFactory, UserFactory
 
 BODY = {"reason": "Three orders were never collected"}
@@ -45,10 +45,18 @@ def test_user_includes_store_name_when_staff(agent_client, staff, store):
     assert get_user(agent_client, staff)["storeName"] == store.name
 
 
-def test_erase_user_threads_clears_suspension_reason_in_audit_log(agent_client, deliverer):
+def test_erase_support_data_clears_suspension_reason_in_audit_log(agent_client, deliverer):
     agent_client.post(f"/agent/users/{deliverer.id}/suspend", BODY)
 
-    erase_user_threads(user=deliverer)
+    erase_support_data(user=deliverer)
+
+    assert AgentAction.objects.get().reason == ""
+
+
+def test_erase_support_data_clears_adjustment_reason_in_audit_log(agent_client, deliverer):
+    agent_client.post(f"/agent/users/{deliverer.id}/adjustments", {**BODY, "amountCents": 100})
+
+    erase_support_data(user=deliverer)
 
     assert AgentAction.objects.get().reason == ""
 
