@@ -1,7 +1,6 @@
 from typing import Any
 from uuid import UUID
 
-from django.db import transaction
 from django.urls import path
 from drf_spectacular.utils import extend_schema, extend_schema_field
 from rest_framework import serializers, status
@@ -16,12 +15,12 @@ from cabas.api.agent.summaries import (
 )
 from cabas.api.schema import IDEMPOTENCY_KEY_PARAMETER
 from cabas.api.views import AgentView
-from cabas.fulfillment.agent_actions import reinstate_deliverer, suspend_deliverer
+from cabas.fulfillment.account_actions import adjust_wallet, reinstate_deliverer, suspend_deliverer
 from cabas.ratings.selectors import get_average_rating
-from cabas.support.audit import ACCOUNT_ACTION_TYPES, list_account_actions, record_agent_action
+from cabas.support.audit import ACCOUNT_ACTION_TYPES, list_account_actions
 from cabas.support.lookup import list_supported_users, list_user_deliveries
-from cabas.support.models import AgentAction, AgentActionType
-from cabas.wallet.adjustments import MAX_ADJUSTMENT_CENTS, adjust_balance
+from cabas.support.models import AgentAction
+from cabas.wallet.adjustments import MAX_ADJUSTMENT_CENTS
 from cabas.wallet.models import TransactionStatus, TransactionType
 from cabas.wallet.selectors import get_balance_cents
 
@@ -105,17 +104,11 @@ class SuspendView(AgentView):
     )
     def post(self, request: Request, user_id: UUID) -> Response:
         """Suspend a deliverer, who sees `reason`, and release their uncollected bookings."""
-        reason = self.validate_body(ActionReasonSerializer)["reason"]
+        body = self.validate_body(ActionReasonSerializer)
         user = get_live_deliverer(user_id)
-
-        @transaction.atomic
-        def perform_suspension() -> AgentAction:
-            suspend_deliverer(user=user, actor=self.user, reason=reason)
-            return record_agent_action(
-                agent=self.user, action_type=AgentActionType.SUSPEND_USER, user=user, reason=reason
-            )
-
-        action = self.create_once(AgentAction.objects.all(), perform_suspension)
+        action = self.create_once(
+            AgentAction.objects.all(), lambda: suspend_deliverer(user=user, agent=self.user, **body)
+        )
         return Response(AgentActionSerializer(action).data)
 
 
@@ -126,20 +119,12 @@ class ReinstateView(AgentView):
         responses=AgentActionSerializer,
     )
     def post(self, request: Request, user_id: UUID) -> Response:
-        reason = self.validate_body(ActionReasonSerializer)["reason"]
+        body = self.validate_body(ActionReasonSerializer)
         user = get_live_deliverer(user_id)
-
-        @transaction.atomic
-        def perform_reinstatement() -> AgentAction:
-            reinstate_deliverer(user=user)
-            return record_agent_action(
-                agent=self.user,
-                action_type=AgentActionType.REINSTATE_USER,
-                user=user,
-                reason=reason,
-            )
-
-        action = self.create_once(AgentAction.objects.all(), perform_reinstatement)
+        action = self.create_once(
+            AgentAction.objects.all(),
+            lambda: reinstate_deliverer(user=user, agent=self.user, **body),
+        )
         return Response(AgentActionSerializer(action).data)
 
 
@@ -153,15 +138,9 @@ class AdjustmentView(AgentView):
         """Credit or debit the wallet of a deliverer, who sees `reason`."""
         body = self.validate_body(AdjustmentSerializer)
         user = get_live_deliverer(user_id)
-
-        @transaction.atomic
-        def perform_adjustment() -> AgentAction:
-            adjust_balance(user=user, agent=self.user, **body)
-            return record_agent_action(
-                agent=self.user, action_type=AgentActionType.ADJUST_WALLET, user=user, **body
-            )
-
-        action = self.create_once(AgentAction.objects.all(), perform_adjustment)
+        action = self.create_once(
+            AgentAction.objects.all(), lambda: adjust_wallet(user=user, agent=self.user, **body)
+        )
         return Response(AgentActionSerializer(action).data, status=status.HTTP_201_CREATED)
 
 
