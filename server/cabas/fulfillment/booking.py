@@ -49,8 +49,6 @@ def book_delivery(*, delivery_id: UUID, deliverer: User, route_id: UUID | None =
 def _check_can_book(deliverer: User, delivery: Delivery) -> None:
     if deliverer.status != UserStatus.ACTIVE:
         raise errors.DelivererSuspendedError
-    if not deliverer.has_car:
-        raise errors.CarRequiredError
     if delivery.status != DeliveryStatus.OPEN:
         raise errors.AlreadyBookedError
     if timezone.now() >= delivery.booking_closes_at:

@@ -23,11 +23,6 @@ class DelivererSuspendedError(ForbiddenError):
     message = _("Your account is suspended, so you cannot book deliveries.")
 
 
-class CarRequiredError(ForbiddenError):
-    code = "car_required"
-    message = _("You need a car to book a delivery. Update your vehicle in My profile.")
-
-
 class BookingNotFoundError(NotFoundError):
     code = "booking_not_found"
     message = _("This delivery is not among your bookings.")
