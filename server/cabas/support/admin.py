@@ -1,6 +1,6 @@
 from django.contrib import admin
-from django.http import HttpRequest
 
+from cabas.core.admin import ReadOnlyAdmin
 from cabas.core.money import format_cents
 from cabas.support.models import AgentAction, FaqEntry
 
@@ -14,9 +14,7 @@ class FaqEntryAdmin(admin.ModelAdmin[FaqEntry]):
 
 
 @admin.register(AgentAction)
-class AgentActionAdmin(admin.ModelAdmin[AgentAction]):
-    """The audit log, read-only."""
-
+class AgentActionAdmin(ReadOnlyAdmin[AgentAction]):
     list_display = ("created_at", "agent", "type", "user", "delivery", "format_amount", "reason")
     fields = readonly_fields = list_display
     list_filter = ("type", ("agent", admin.RelatedOnlyFieldListFilter), "created_at")
@@ -27,12 +25,3 @@ class AgentActionAdmin(admin.ModelAdmin[AgentAction]):
     @admin.display(description="amount")
     def format_amount(self, action: AgentAction) -> str | None:
         return None if action.amount_cents is None else format_cents(action.amount_cents)
-
-    def has_add_permission(self, request: HttpRequest) -> bool:
-        return False
-
-    def has_change_permission(self, request: HttpRequest, obj: AgentAction | None = None) -> bool:
-        return False
-
-    def has_delete_permission(self, request: HttpRequest, obj: AgentAction | None = None) -> bool:
-        return False

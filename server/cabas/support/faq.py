@@ -1,8 +1,9 @@
-import unicodedata
+import re
 from typing import NamedTuple
 from uuid import UUID
 
 from django.utils.translation import get_language
+from text_unidecode import unidecode
 
 from cabas.accounts.models import Role, User
 from cabas.support.models import FaqEntry
@@ -39,6 +40,4 @@ def contains_words(entry: LocalizedFaqEntry, words: list[str]) -> bool:
 
 def normalize_search_text(text: str) -> str:
     """Drop case and accents, and replace punctuation with spaces."""
-    decomposed = unicodedata.normalize("NFKD", text.casefold())
-    unaccented = (char for char in decomposed if not unicodedata.combining(char))
-    return "".join(char if char.isalnum() else " " for char in unaccented)
+    return re.sub(r"[^a-z0-9]", " ", unidecode(text).lower())

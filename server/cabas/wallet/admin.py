@@ -1,10 +1,10 @@
 from datetime import datetime
-from typing import Any, ClassVar, TypeVar
+from typing import Any, ClassVar
 from uuid import UUID
 
 from django.contrib import admin, messages
 from django.contrib.admin.helpers import ACTION_CHECKBOX_NAME
-from django.db.models import Count, Model, Q, QuerySet, Sum
+from django.db.models import Count, Q, QuerySet, Sum
 from django.http import HttpRequest, HttpResponse
 from django.shortcuts import get_object_or_404, redirect
 from django.template.response import TemplateResponse
@@ -13,6 +13,7 @@ from django.utils.html import format_html
 from django.utils.http import content_disposition_header
 
 from cabas.accounts.models import User
+from cabas.core.admin import ReadOnlyAdmin, RecordModel
 from cabas.core.money import format_cents
 from cabas.wallet.errors import NothingToExportError
 from cabas.wallet.gateway import PayoutResult
@@ -20,21 +21,8 @@ from cabas.wallet.models import PayoutBatch, TransactionStatus, UnclaimedPayout,
 from cabas.wallet.payouts import MAX_BATCH_SIZE, create_payout_batch, settle_withdrawal
 from cabas.wallet.selectors import list_unclaimed_payouts, list_unexported_withdrawals
 
-RecordModel = TypeVar("RecordModel", bound=Model)
 
-
-class FinancialRecordAdmin(admin.ModelAdmin[RecordModel]):
-    """Shows records that only the wallet's services can write."""
-
-    def has_add_permission(self, request: HttpRequest) -> bool:
-        return False
-
-    def has_change_permission(self, request: HttpRequest, obj: RecordModel | None = None) -> bool:
-        return False
-
-    def has_delete_permission(self, request: HttpRequest, obj: RecordModel | None = None) -> bool:
-        return False
-
+class FinancialRecordAdmin(ReadOnlyAdmin[RecordModel]):
     def render_confirmation(
         self, request: HttpRequest, template_name: str, **context: Any
     ) -> TemplateResponse:

@@ -7,7 +7,7 @@ from cabas.fulfillment.order_details import OrderDetails, OrderDetailsSerializer
 from cabas.notifications.models import Notification
 
 
-def from_now(**duration):
+def get_relative_time(**duration):
     return timezone.now() + timedelta(**duration)
 
 
@@ -19,8 +19,8 @@ def build_order_data(**overrides):
         "address": "8 rue des Tilleuls",
         "postal_code": "44700",
         "town": "Orvault",
-        "window_start": from_now(hours=3),
-        "window_end": from_now(hours=5),
+        "window_start": get_relative_time(hours=3),
+        "window_end": get_relative_time(hours=5),
         "bags": 3,
         "weight_class": "medium",
         "tip_cents": 600,

@@ -9,7 +9,7 @@ from cabas.wallet.selectors import get_balance_cents
 from tests.deliveries.factories import HANDOVER_CODE, DeliveryFactory
 from tests.fulfillment.helpers import (
     find_codes,
-    from_now,
+    get_relative_time,
     list_event_types,
     list_notification_kinds,
     post_action,
@@ -97,7 +97,7 @@ def test_override_is_refused_once_the_goods_are_returned(agent, staff):
 
 
 def test_release_is_not_a_late_cancellation(agent):
-    delivery = DeliveryFactory(ready=True, window_start=from_now(minutes=5))
+    delivery = DeliveryFactory(ready=True, window_start=get_relative_time(minutes=5))
 
     agent_actions.release_booking(delivery=delivery, actor=agent, reason=REASON)
 

@@ -8,8 +8,8 @@ from cabas.deliveries.models import Delivery, LateCancellation
 from tests.accounts.factories import DelivererFactory
 from tests.deliveries.factories import DeliveryFactory
 from tests.fulfillment.helpers import (
-    from_now,
     get_refusal,
+    get_relative_time,
     list_event_types,
     list_notification_kinds,
     post_action,
@@ -75,7 +75,7 @@ def test_book_closes_30_minutes_before_the_window_ends(
     deliverer_client, minutes_left, expected_status
 ):
     delivery = DeliveryFactory(
-        window_start=from_now(hours=-1), window_end=from_now(minutes=minutes_left)
+        window_start=get_relative_time(hours=-1), window_end=get_relative_time(minutes=minutes_left)
     )
 
     post_action(deliverer_client, delivery, "book")
@@ -186,7 +186,7 @@ def test_cancel_counts_as_late_within_two_hours_of_the_window(
     deliverer, deliverer_client, minutes_ahead, expected_count
 ):
     delivery = DeliveryFactory(
-        booked=True, deliverer=deliverer, window_start=from_now(minutes=minutes_ahead)
+        booked=True, deliverer=deliverer, window_start=get_relative_time(minutes=minutes_ahead)
     )
 
     post_action(deliverer_client, delivery, "cancel")
@@ -195,7 +195,9 @@ def test_cancel_counts_as_late_within_two_hours_of_the_window(
 
 
 def test_cancel_is_not_late_after_a_store_closed_report(deliverer, deliverer_client):
-    delivery = DeliveryFactory(booked=True, deliverer=deliverer, window_start=from_now(minutes=5))
+    delivery = DeliveryFactory(
+        booked=True, deliverer=deliverer, window_start=get_relative_time(minutes=5)
+    )
     post_action(deliverer_client, delivery, "problems", problemType="store_closed")
 
     response = post_action(deliverer_client, delivery, "cancel")
@@ -205,7 +207,9 @@ def test_cancel_is_not_late_after_a_store_closed_report(deliverer, deliverer_cli
 
 
 def test_cancel_returns_409_after_pickup(deliverer, deliverer_client):
-    delivery = DeliveryFactory(collected=True, deliverer=deliverer, window_start=from_now())
+    delivery = DeliveryFactory(
+        collected=True, deliverer=deliverer, window_start=get_relative_time()
+    )
 
     response = post_action(deliverer_client, delivery, "cancel")
 

@@ -3,7 +3,7 @@ from uuid import uuid4
 import pytest
 
 from tests.deliveries.factories import HANDOVER_CODE, DeliveryFactory
-from tests.fulfillment.helpers import from_now
+from tests.fulfillment.helpers import get_relative_time
 from tests.helpers import count_queries
 from tests.routes.factories import RouteFactory
 
@@ -63,7 +63,7 @@ def test_detail_shows_the_recipient_for_24_hours_after_delivery(
     deliverer, get_detail, age_hours, is_visible
 ):
     delivery = DeliveryFactory(
-        delivered=True, deliverer=deliverer, delivered_at=from_now(hours=-age_hours)
+        delivered=True, deliverer=deliverer, delivered_at=get_relative_time(hours=-age_hours)
     )
 
     assert (get_detail(delivery).json()["recipient"] is not None) == is_visible
@@ -126,7 +126,9 @@ def test_my_deliveries_lists_only_the_users_rows_of_the_tab(deliverer, list_my_i
 
 def test_my_deliveries_lists_the_history_latest_first(deliverer, list_my_ids):
     earlier, later = (
-        DeliveryFactory(delivered=True, deliverer=deliverer, ended_at=from_now(days=-age_days))
+        DeliveryFactory(
+            delivered=True, deliverer=deliverer, ended_at=get_relative_time(days=-age_days)
+        )
         for age_days in (2, 1)
     )
 

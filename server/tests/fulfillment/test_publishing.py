@@ -19,7 +19,7 @@ from tests.deliveries.factories import HANDOVER_CODE, DeliveryFactory
 from tests.fulfillment.helpers import (
     build_details,
     find_codes,
-    from_now,
+    get_relative_time,
     list_event_types,
     reload_delivery,
 )
@@ -98,7 +98,7 @@ def test_edit_sends_no_sms_when_the_window_and_phone_are_unchanged(edit_order, r
 
 
 def test_edit_sends_a_new_window_with_the_same_code(edit_order, read_sms):
-    edit_order(DeliveryFactory(), window_end=from_now(hours=8))
+    edit_order(DeliveryFactory(), window_end=get_relative_time(hours=8))
 
     [sms] = read_sms()
     assert "moved to" in sms["body"]

@@ -5,7 +5,7 @@ from cabas.deliveries.models import LateCancellation
 from cabas.fulfillment import tasks
 from cabas.support.models import ChatMessage
 from tests.deliveries.factories import DeliveryFactory
-from tests.fulfillment.helpers import from_now, list_notification_kinds, reload_delivery
+from tests.fulfillment.helpers import get_relative_time, list_notification_kinds, reload_delivery
 from tests.helpers import run_concurrently
 
 pytestmark = pytest.mark.django_db
@@ -13,8 +13,8 @@ pytestmark = pytest.mark.django_db
 
 def create_past_delivery(*, minutes_after_window, **fields):
     return DeliveryFactory(
-        window_start=from_now(hours=-3),
-        window_end=from_now(minutes=-minutes_after_window),
+        window_start=get_relative_time(hours=-3),
+        window_end=get_relative_time(minutes=-minutes_after_window),
         **fields,
     )
 
@@ -87,7 +87,7 @@ def test_overdue_delivery_is_reported_once(minutes_after_window, expected_count)
 
 @pytest.mark.parametrize(("minutes_ahead", "expected"), [(121, []), (119, ["order_unbooked"])])
 def test_store_is_warned_once_two_hours_before_the_window(store, staff, minutes_ahead, expected):
-    DeliveryFactory(store=store, window_start=from_now(minutes=minutes_ahead))
+    DeliveryFactory(store=store, window_start=get_relative_time(minutes=minutes_ahead))
 
     tasks.warn_unbooked_deliveries()
     tasks.warn_unbooked_deliveries()
@@ -104,8 +104,8 @@ def test_deliverer_is_reminded_once_an_hour_before_the_window(
 ):
     delivery = DeliveryFactory(
         booked=True,
-        booked_at=from_now(minutes=-booking_age_minutes),
-        window_start=from_now(minutes=minutes_ahead),
+        booked_at=get_relative_time(minutes=-booking_age_minutes),
+        window_start=get_relative_time(minutes=minutes_ahead),
     )
 
     tasks.send_pickup_reminders()
