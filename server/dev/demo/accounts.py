@@ -13,6 +13,7 @@ EMAIL_DOMAIN = "cabas.example"
 STAFF_FIRST_NAMES = {"bellevue": "Samir", "halles": "Margaux"}
 # These deliverers have no login. They fill the stores' history and the coverage forecast.
 OTHER_DELIVERER_NAMES = ["jade", "lucas", "manon", "yanis", "louise", "adam"]
+VEHICLES = ["Grey Renault Clio", "Blue Peugeot 208", "White Dacia Sandero", "Red Citroën C3"]
 
 
 def get_demo_user(name: str) -> User:
@@ -41,4 +42,5 @@ def load_demo_accounts() -> None:
             user.phone = f"+336199800{index:02d}"
             user.birth_date = date(1985 + index, 3, 14)
             user.has_car = True
+            user.vehicle_description = VEHICLES[index % len(VEHICLES)]
         user.save()
