@@ -46,14 +46,16 @@ def read_table(content: bytes) -> Table:
     records = _iterate_records(lines[header_index:], delimiter, first_number=header_index + 1)
     _header_number, headers = next(records)
     index_by_key = _index_columns(headers)
-    rows = [
+    all_rows = (
         Row(
             number=number,
             cells={key: cells[index] for key, index in index_by_key.items() if index < len(cells)},
             has_extra_cells=any(cells[len(headers) :]),
         )
-        for number, cells in islice(records, MAX_ROW_COUNT + 1)
-    ]
+        for number, cells in records
+        if not _is_total_row(cells, phone_index=index_by_key["recipient_phone"])
+    )
+    rows = list(islice(all_rows, MAX_ROW_COUNT + 1))
     if len(rows) > MAX_ROW_COUNT:
         raise TooManyRowsError
     if not rows:
@@ -83,11 +85,11 @@ def _locate_header(lines: list[str]) -> tuple[int, str]:
 def _iterate_records(
     lines: list[str], delimiter: str, *, first_number: int
 ) -> Iterator[tuple[int, list[str]]]:
-    """Yield the row number and the cleaned cells of each record but empty and total rows."""
+    """Yield the row number and the cleaned cells of each record that is not empty."""
     number = first_number
     try:
         for cells in csv.reader(lines, delimiter=delimiter, skipinitialspace=True, strict=True):
-            if "".join(cells).strip() and not _is_total_row(cells):
+            if "".join(cells).strip():
                 yield number, [_clean_cell(cell) for cell in cells]
             number += 1
     except csv.Error as error:
@@ -95,9 +97,11 @@ def _iterate_records(
         raise UnreadableFileError(message) from error
 
 
-def _is_total_row(cells: list[str]) -> bool:
-    first_text = next(cell for cell in cells if cell.strip())
-    return normalize_word(first_text) in TOTAL_LABELS
+def _is_total_row(cells: list[str], *, phone_index: int) -> bool:
+    """A row with a phone is an order, even for a recipient named "Total"."""
+    first_text = next((cell for cell in cells if cell), "")
+    has_phone = phone_index < len(cells) and re.search(r"\d", cells[phone_index])
+    return normalize_word(first_text) in TOTAL_LABELS and not has_phone
 
 
 def _clean_cell(cell: str) -> str:

@@ -27,6 +27,7 @@ EQUIVALENT_FILES = {
     "title above the header": b"Orders, 2 March\n\n" + CLEAN_FILE,
     "empty rows": CLEAN_FILE.replace(b"\r\n", b"\r\n\r\n,,,\r\n"),
     "total row": CLEAN_FILE + b"Total,,,,,,,,,3,,6.50,",
+    "total column first": build_csv({"Total": "84.20", **ROW}),
     "unknown column": build_csv({**ROW, "Till": "4"}),
     "full date-times": build_csv(
         omit_date({**ROW, "Start": "02/03/2027 17:30", "End": "2027-03-02T19:00:00"})
@@ -150,3 +151,11 @@ def test_unreadable_file_names_its_cause(store, content, expected_text):
 def test_every_label_is_an_accepted_header(language):
     with translation.override(language):
         assert [find_column_key(str(column.label)) for column in COLUMNS.values()] == list(COLUMNS)
+
+
+def test_order_is_kept_when_its_first_cell_reads_total(store):
+    row = {"Company": "Total", **ROW}
+
+    [order] = plan_import(store=store, content=build_csv(row)).orders
+
+    assert order.order_ref == ROW["Order number"]
