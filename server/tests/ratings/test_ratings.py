@@ -66,3 +66,11 @@ def test_parallel_ratings_by_one_party_have_one_winner(staff, store):
 def test_database_refuses_stars_out_of_range():
     with pytest.raises(IntegrityError):
         RatingFactory(stars=6)
+
+
+def test_rating_keeps_no_comment_when_the_deliverer_is_deleted():
+    delivery = DeliveryFactory(delivered=True, deliverer__status="deleted")
+
+    rate_deliverer(delivery=delivery, source=RatingSource.RECIPIENT, stars=5, comment="Thanks Jo")
+
+    assert Rating.objects.values_list("stars", "comment").get() == (5, "")
