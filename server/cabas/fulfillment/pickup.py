@@ -1,12 +1,13 @@
 """The order leaves the store. Repeating a successful call changes nothing."""
 
+from collections.abc import Iterable
 from uuid import UUID
 
 from django.db import transaction
 
 from cabas.accounts.models import User
 from cabas.deliveries.locks import lock_delivery, select_locked_deliveries
-from cabas.deliveries.models import Delivery, DeliveryStatus, EventType
+from cabas.deliveries.models import AWAITING_PICKUP_STATUSES, Delivery, DeliveryStatus, EventType
 from cabas.deliveries.transitions import apply_transition
 from cabas.fulfillment.credentials import parse_pickup_delivery_id, verify_pickup_token
 from cabas.fulfillment.errors import OrderNotReadyError, PickupNotFoundError
@@ -24,6 +25,19 @@ def mark_ready(*, delivery: Delivery, actor: User) -> Delivery:
         apply_transition(delivery=delivery, event_type=EventType.READY, actor=actor)
         notify_deliverer(delivery=delivery, kind=NotificationKind.ORDER_READY)
     return delivery
+
+
+@transaction.atomic
+def mark_many_ready(*, store: Store, actor: User, delivery_ids: Iterable[UUID]) -> int:
+    """Return how many of `delivery_ids` are now ready. One that is not booked is skipped."""
+    deliveries = (
+        select_locked_deliveries()
+        .filter(store=store, id__in=delivery_ids, status__in=AWAITING_PICKUP_STATUSES)
+        .order_by("id")
+    )
+    for delivery in deliveries:
+        mark_ready(delivery=delivery, actor=actor)
+    return len(deliveries)
 
 
 @transaction.atomic

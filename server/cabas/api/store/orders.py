@@ -19,10 +19,9 @@ from cabas.api.store.order_serializers import (
     build_order_context,
 )
 from cabas.api.store.order_view import BaseOrderView
-from cabas.fulfillment.bulk_ready import mark_many_ready
 from cabas.fulfillment.closing import cancel_delivery, confirm_return
 from cabas.fulfillment.order_details import OrderDetailsSerializer
-from cabas.fulfillment.pickup import mark_ready
+from cabas.fulfillment.pickup import mark_many_ready, mark_ready
 from cabas.fulfillment.publishing import (
     edit_delivery,
     publish_delivery,
