@@ -1,5 +1,5 @@
 import { capture, createDeliverer, createOrder, createStore, expect, test } from '../support';
-import { openActiveDelivery } from '../support/activeDelivery';
+import { openActiveDelivery } from '../support/deliveries';
 
 const OUTCOMES = [
   { permission: 'undetermined', textKey: 'on', name: 'location-sharing-on' },

@@ -4,6 +4,7 @@ import type { Account } from './accounts';
 import { callApi } from './api';
 import type { App } from './app';
 import type { Order } from './orders';
+import type { Store } from './stores';
 
 type DeliveryTab = 'history' | 'in_progress' | 'upcoming';
 
@@ -15,6 +16,16 @@ export async function openMyDeliveries(app: App, t: TFunction, tab: DeliveryTab)
 /** Opens the card of `order` in the visible tab of My deliveries. */
 export async function openBooking(app: App, t: TFunction, { orderRef }: Order): Promise<void> {
   await app.getByText(t('deliveries.orderRef', { orderRef })).click();
+}
+
+/** Opens Active delivery for the deliverer's only order of `store`, from any tab. */
+export async function openActiveDelivery(
+  app: App,
+  t: TFunction,
+  { store, tab }: { store: Store; tab: DeliveryTab },
+): Promise<void> {
+  await openMyDeliveries(app, t, tab);
+  await app.getByText(store.name, { exact: true }).click();
 }
 
 export async function submitHandoverCode(app: App, t: TFunction, code: string): Promise<void> {

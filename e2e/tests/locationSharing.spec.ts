@@ -7,7 +7,7 @@ import {
   expect,
   test,
 } from '../support';
-import { openActiveDelivery } from '../support/activeDelivery';
+import { openActiveDelivery } from '../support/deliveries';
 import { setAppVisibility } from '../support/lifecycle';
 
 test('the location task stops when an agent ends the delivery while the app is in the background', async ({

@@ -1,5 +1,5 @@
 import { callApi, createDeliverer, createOrder, createStore, expect, test } from '../support';
-import { openActiveDelivery } from '../support/activeDelivery';
+import { openActiveDelivery } from '../support/deliveries';
 import { setAppVisibility } from '../support/lifecycle';
 
 const LIVE_UPDATE_TIMEOUT_MS = 2_000;

@@ -8,7 +8,7 @@ import {
   setOffline,
   test,
 } from '../support';
-import { openActiveDelivery } from '../support/activeDelivery';
+import { openActiveDelivery } from '../support/deliveries';
 import { readStorage, restartWithoutServer, waitForPersistedText } from '../support/lifecycle';
 
 const OFFLINE_BANNER = /^Offline/;

@@ -9,7 +9,7 @@ import {
   setOffline,
   test,
 } from '../support';
-import { openActiveDelivery } from '../support/activeDelivery';
+import { openActiveDelivery } from '../support/deliveries';
 import { readStorage, setAppVisibility, waitForPersistedText } from '../support/lifecycle';
 
 async function submitLogin(app: App, account: Account): Promise<void> {

@@ -7,6 +7,7 @@ import { Pressable, View } from 'react-native';
 
 import { createStyles } from '../../context/ThemeContext';
 import type { Schema } from '../../services/api';
+import { formatTown } from '../../utils/addresses';
 import { formatWindow } from '../../utils/dates';
 import { formatMoney } from '../../utils/money';
 import { formatKm } from '../../utils/numbers';
@@ -79,7 +80,7 @@ export const DeliveryCard = memo(function DeliveryCard({
           <OriginDestination
             origin={{ title: store.name, subtitle: storeSubtitle }}
             destination={{
-              title: `${delivery.postalCode} ${delivery.town}`,
+              title: formatTown(delivery),
               subtitle: orderRef
                 ? t('deliveries.orderRef', { orderRef })
                 : t('deliveries.card.addressHidden'),

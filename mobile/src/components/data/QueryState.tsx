@@ -5,7 +5,7 @@ import { SkeletonList } from '../ui/SkeletonList';
 
 import { QueryError } from './QueryError';
 
-type QueryStateProps<Data> = {
+export type QueryStateProps<Data> = {
   query: Pick<UseQueryResult<Data>, 'data' | 'error'> & { refetch: () => unknown };
   skeleton?: ReactNode;
   children: (data: Data) => ReactNode;

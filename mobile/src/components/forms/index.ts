@@ -6,6 +6,7 @@ export { DateField } from './DateField';
 export { FieldError } from './FieldError';
 export { FieldFrame } from './FieldFrame';
 export { FieldRow } from './FieldRow';
+export { FormScreen } from './FormScreen';
 export { FormSection } from './FormSection';
 export { Input } from './Input';
 export { MoneyField } from './MoneyField';

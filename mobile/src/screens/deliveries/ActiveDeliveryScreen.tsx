@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { OfflineBanner } from '../../components/data/OfflineBanner';
-import { QueryState } from '../../components/data/QueryState';
-import { Screen, StackHeader } from '../../components/navigation';
+import { QueryFallbackScreen } from '../../components/data/QueryFallbackScreen';
 import { useCachedListRows, useDelivery } from '../../hooks/queries/deliveries';
 import { useStoredRecipient } from '../../hooks/useStoredRecipient';
 import type { ScreenProps } from '../../navigation/types';
@@ -25,14 +23,11 @@ export function ActiveDeliveryScreen({
 
   if (!delivery) {
     return (
-      <Screen
-        header={<StackHeader title={t('deliveries.active.title')} />}
-        banner={<OfflineBanner />}
-      >
-        <QueryState query={query} skeleton={<DeliverySkeleton />}>
-          {() => null}
-        </QueryState>
-      </Screen>
+      <QueryFallbackScreen
+        title={t('deliveries.active.title')}
+        query={query}
+        skeleton={<DeliverySkeleton />}
+      />
     );
   }
 

@@ -2,15 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FooterHint } from '../../components/data/FooterHint';
 import { Button, Notice } from '../../components/ui';
 import { useUser } from '../../context/SessionContext';
 import { useIsOffline } from '../../hooks/useIsOffline';
+import { useOpenTab } from '../../hooks/useOpenTab';
 import type { Schema } from '../../services/api';
 import { formatTime } from '../../utils/dates';
 
-import { FooterHint } from './FooterHint';
 import { useBooking } from './useBooking';
-import { useOpenTab } from './useOpenTab';
 
 type Detail = Schema<'DeliveryDetail'>;
 

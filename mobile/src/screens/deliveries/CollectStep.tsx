@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FooterHint } from '../../components/data/FooterHint';
 import { Button, Notice } from '../../components/ui';
 import { useToast } from '../../context/ToastContext';
 import { useCollectDelivery } from '../../hooks/queries/deliveries';
 import { useIsOffline } from '../../hooks/useIsOffline';
+import { useOpenTab } from '../../hooks/useOpenTab';
 
-import { FooterHint } from './FooterHint';
 import { PickupPass } from './PickupPass';
 import { StepLayout } from './StepLayout';
 import { StoreCard } from './StoreCard';
 import type { StepProps } from './types';
 import { useBookingCancellation } from './useBookingCancellation';
-import { useOpenTab } from './useOpenTab';
 
 export function CollectStep({ delivery }: StepProps): ReactElement {
   const { t } = useTranslation();

@@ -3,13 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { OfflineBanner } from '../../components/data/OfflineBanner';
-import { QueryState } from '../../components/data/QueryState';
+import { QueryFallbackScreen } from '../../components/data/QueryFallbackScreen';
 import { Screen, StackHeader } from '../../components/navigation';
 import { Card, Notice, OriginDestination } from '../../components/ui';
 import { spacing } from '../../constants/theme';
 import { useCachedListRows, useDeliveryDetail } from '../../hooks/queries/deliveries';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import type { ScreenProps } from '../../navigation/types';
+import { formatAddress, formatTown } from '../../utils/addresses';
 import { formatWindow } from '../../utils/dates';
 
 import { AgeCheckNotice } from './AgeCheckNotice';
@@ -17,7 +18,6 @@ import { BookingFooter } from './BookingFooter';
 import { DeliverySkeleton } from './DeliverySkeleton';
 import { ItineraryMap } from './ItineraryMap';
 import { OfferCard } from './OfferCard';
-import { formatAddress } from './formatAddress';
 
 export function DeliveryDetailScreen({ route }: ScreenProps<'DeliveryDetail'>): ReactElement {
   const { t } = useTranslation();
@@ -33,14 +33,11 @@ export function DeliveryDetailScreen({ route }: ScreenProps<'DeliveryDetail'>): 
 
   if (!delivery || !offer || hasFailed) {
     return (
-      <Screen
-        header={<StackHeader title={t('deliveries.detail.title')} />}
-        banner={<OfflineBanner />}
-      >
-        <QueryState query={query} skeleton={<DeliverySkeleton />}>
-          {() => null}
-        </QueryState>
-      </Screen>
+      <QueryFallbackScreen
+        title={t('deliveries.detail.title')}
+        query={query}
+        skeleton={<DeliverySkeleton />}
+      />
     );
   }
 
@@ -78,7 +75,7 @@ export function DeliveryDetailScreen({ route }: ScreenProps<'DeliveryDetail'>): 
           <OriginDestination
             origin={{ title: store.name, subtitle: detail && formatAddress(detail.store) }}
             destination={{
-              title: `${delivery.postalCode} ${delivery.town}`,
+              title: formatTown(delivery),
               subtitle: t('deliveries.detail.addressHidden'),
             }}
           />

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Card, DetailRow, Divider, OriginDestination } from '../../components/ui';
 import type { Delivery } from '../../hooks/queries/deliveries';
+import { formatTown } from '../../utils/addresses';
 import { formatDateTime } from '../../utils/dates';
 
 /** The stops, order number and times of a delivery that has ended. */
@@ -18,7 +19,7 @@ export function DeliveryReceipt({ delivery }: { delivery: Delivery }): ReactElem
     <Card>
       <OriginDestination
         origin={{ title: store.name }}
-        destination={{ title: `${delivery.postalCode} ${delivery.town}` }}
+        destination={{ title: formatTown(delivery) }}
       />
       {booking && (
         <>

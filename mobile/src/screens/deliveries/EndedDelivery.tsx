@@ -9,13 +9,13 @@ import { STATUS_APPEARANCES } from '../../components/deliveries/DeliveryStatusPi
 import { Screen, StackHeader } from '../../components/navigation';
 import { Button, EmptyState } from '../../components/ui';
 import type { Delivery } from '../../hooks/queries/deliveries';
+import { useOpenTab } from '../../hooks/useOpenTab';
 import { formatWindow } from '../../utils/dates';
 import { formatMoney } from '../../utils/money';
 
 import { DeliveryReceipt } from './DeliveryReceipt';
 import { RecipientCard } from './RecipientCard';
 import { StoreCard } from './StoreCard';
-import { useOpenTab } from './useOpenTab';
 
 const OUTCOME_APPEARANCES = {
   delivered: STATUS_APPEARANCES.delivered,

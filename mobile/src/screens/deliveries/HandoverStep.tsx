@@ -7,6 +7,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
 import { LocationSharingCard } from '../../components/cards/LocationSharingCard';
+import { FooterHint } from '../../components/data/FooterHint';
 import { CheckboxField, CodeField } from '../../components/forms';
 import { Button, Card, Divider, Text } from '../../components/ui';
 import { spacing } from '../../constants/theme';
@@ -15,7 +16,6 @@ import { useHandOverDelivery } from '../../hooks/queries/deliveries';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import type { ApiError } from '../../services/apiError';
 
-import { FooterHint } from './FooterHint';
 import { RecipientCard } from './RecipientCard';
 import { ResendCodeButton } from './ResendCodeButton';
 import { StepLayout } from './StepLayout';

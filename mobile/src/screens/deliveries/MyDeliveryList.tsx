@@ -12,9 +12,9 @@ import { Button, Divider, EmptyState } from '../../components/ui';
 import { spacing } from '../../constants/theme';
 import type { DeliveryTab, useMyDeliveries } from '../../hooks/queries/deliveries';
 import { useIsOffline } from '../../hooks/useIsOffline';
+import { useOpenTab } from '../../hooks/useOpenTab';
 
 import { useBookingCancellation } from './useBookingCancellation';
-import { useOpenTab } from './useOpenTab';
 
 const EMPTY_ICONS = { upcoming: CalendarCheck, in_progress: Car, history: PackageCheck };
 

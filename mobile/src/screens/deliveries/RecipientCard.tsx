@@ -9,6 +9,7 @@ import { Avatar, Button, Card, Notice, SkeletonList, Text } from '../../componen
 import { spacing } from '../../constants/theme';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import type { Schema } from '../../services/api';
+import { formatTown } from '../../utils/addresses';
 
 import { useContactActions } from './useContactActions';
 
@@ -37,7 +38,7 @@ export function RecipientCard({ recipient }: RecipientCardProps): ReactElement {
           <Text variant="cardTitle">{recipient.firstName}</Text>
           <Text selectable>{recipient.address}</Text>
           <Text variant="small" tone="secondary">
-            {`${recipient.postalCode} ${recipient.town}`}
+            {formatTown(recipient)}
           </Text>
         </View>
       </View>

@@ -8,8 +8,8 @@ import { OrderFacts } from '../../components/deliveries/OrderFacts';
 import { IconButton, ListRow, RowGroup } from '../../components/ui';
 import { spacing } from '../../constants/theme';
 import type { Delivery } from '../../hooks/queries/deliveries';
+import { formatAddress } from '../../utils/addresses';
 
-import { formatAddress } from './formatAddress';
 import { useContactActions } from './useContactActions';
 
 export function StoreCard({ delivery }: { delivery: Delivery }): ReactElement {

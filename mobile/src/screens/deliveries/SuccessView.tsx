@@ -7,12 +7,13 @@ import { Button, Card, FadeInView, Gradient, OriginDestination, Text } from '../
 import { useAnnouncement } from '../../components/ui/useAnnouncement';
 import { spacing } from '../../constants/theme';
 import { useDevice } from '../../context/DeviceContext';
+import { useOpenTab } from '../../hooks/useOpenTab';
+import { formatTown } from '../../utils/addresses';
 import { formatTime } from '../../utils/dates';
 import { formatSignedMoney } from '../../utils/money';
 
 import { SuccessArtwork } from './SuccessArtwork';
 import type { StepProps } from './types';
-import { useOpenTab } from './useOpenTab';
 
 const ARTWORK_WINDOW_HEIGHT_RATIO = 0.23;
 
@@ -56,7 +57,7 @@ export function SuccessView({ delivery }: StepProps): ReactElement {
             <OriginDestination
               origin={{ title: store.name, subtitle: formatStopTime('collectedAt') }}
               destination={{
-                title: `${delivery.postalCode} ${delivery.town}`,
+                title: formatTown(delivery),
                 subtitle: formatStopTime('endedAt'),
               }}
             />

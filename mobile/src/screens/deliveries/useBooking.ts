@@ -4,9 +4,8 @@ import { useDevice } from '../../context/DeviceContext';
 import { useDialog } from '../../context/DialogContext';
 import { useToast } from '../../context/ToastContext';
 import { useBookDelivery } from '../../hooks/queries/deliveries';
+import { useOpenTab } from '../../hooks/useOpenTab';
 import type { ApiError } from '../../services/apiError';
-
-import { useOpenTab } from './useOpenTab';
 
 type Booking = { bookDelivery: () => void; isPending: boolean };
 

@@ -2,9 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useDevice } from '../../context/DeviceContext';
 import { useToast } from '../../context/ToastContext';
+import { type Address, formatAddress } from '../../utils/addresses';
 import { formatPhone } from '../../utils/phone';
-
-import { type Address, formatAddress } from './formatAddress';
 
 type ContactActions = {
   callPhone: (phone: string) => void;

@@ -11,9 +11,9 @@ import { QueryState } from '../../components/data/QueryState';
 import { Screen, StackHeader } from '../../components/navigation';
 import { Button, Card, EmptyState, ListRow } from '../../components/ui';
 import { useBadges, useDashboard } from '../../hooks/queries/rewards';
+import { useOpenTab } from '../../hooks/useOpenTab';
 import { formatNumber } from '../../utils/numbers';
 import { formatMonth } from '../../utils/plainDates';
-import { useOpenTab } from '../deliveries/useOpenTab';
 
 import { BadgesCard } from './BadgesCard';
 import { DashboardFigures } from './DashboardFigures';

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryState } from '../../components/data/QueryState';
-import { Screen, StackHeader } from '../../components/navigation';
+import { QueryFallbackScreen } from '../../components/data/QueryFallbackScreen';
 import { useBadges } from '../../hooks/queries/rewards';
 import type { ScreenProps } from '../../navigation/types';
 
@@ -14,9 +13,5 @@ export function EarnedBadgeScreen({ route }: ScreenProps<'EarnedBadge'>): ReactE
   const badge = badges.data?.find(({ code }) => code === route.params.code);
 
   if (badge) return <BadgeCelebration badge={badge} />;
-  return (
-    <Screen header={<StackHeader title={t('rewards.badges.title')} />}>
-      <QueryState query={badges}>{() => null}</QueryState>
-    </Screen>
-  );
+  return <QueryFallbackScreen title={t('rewards.badges.title')} query={badges} />;
 }

@@ -7,16 +7,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
-import { TextField, useDiscardGuard } from '../../components/forms';
+import { FormScreen, TextField, useDiscardGuard } from '../../components/forms';
+import { passwordSchema } from '../../components/forms/accountSchemas';
+import { currentPasswordInputProps, nextInputProps } from '../../components/forms/inputProps';
 import { Notice, SectionTitle, Text } from '../../components/ui';
 import { spacing } from '../../constants/theme';
 import { useToast } from '../../context/ToastContext';
 import { useSaveBankAccount, type BankAccount } from '../../hooks/queries/wallet';
 import { i18n } from '../../locales/i18n';
 import { setFormErrors } from '../../services/formErrors';
-import { FormScreen } from '../auth/FormScreen';
-import { currentPasswordInputProps, nextInputProps } from '../auth/inputProps';
-import { passwordSchema } from '../auth/schemas';
 
 import { BankAccountCard } from './BankAccountCard';
 

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { FooterHint } from '../../components/data/FooterHint';
 import { OfflineBanner } from '../../components/data/OfflineBanner';
 import { MoneyField } from '../../components/forms';
 import { Screen, StackHeader } from '../../components/navigation';
@@ -10,7 +11,6 @@ import { Button, Card, Divider, Notice, SectionTitle, Text } from '../../compone
 import { spacing } from '../../constants/theme';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { formatAmountInput, formatMoney } from '../../utils/money';
-import { FooterHint } from '../deliveries/FooterHint';
 
 import { BankAccountCard } from './BankAccountCard';
 import { useTransferForm, type TransferOptions } from './useTransferForm';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Text } from '../../components/ui';
 import { useIsOffline } from '../../hooks/useIsOffline';
+import { Text } from '../ui';
 
 /** The line below a footer's main button. While offline, it says why the button is disabled. */
 export function FooterHint({ text }: { text?: string }): ReactElement | null {

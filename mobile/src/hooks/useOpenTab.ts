@@ -1,6 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 
-import type { DelivererTabParamList } from '../../navigation/types';
+import type { DelivererTabParamList } from '../navigation/types';
 
 type OpenTab = <Name extends keyof DelivererTabParamList>(
   screen: Name,
