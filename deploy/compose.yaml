@@ -59,11 +59,11 @@ services:
 
   worker:
     <<: *server
-    command: celery --app config worker --concurrency 4
+    command: celery --quiet --app config worker --concurrency 4
 
   beat:
     <<: *server
-    command: celery --app config beat --schedule /tmp/beat-schedule
+    command: celery --quiet --app config beat --schedule /tmp/beat-schedule
 
   postgres:
     image: postgres:15

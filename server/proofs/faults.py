@@ -13,21 +13,13 @@ from proofs import fixtures
 from proofs.client import ApiClient, discard_pending_events, open_live_socket, wait_for_topic
 from proofs.fixtures import Order
 from proofs.load import ORDER_COUNT, Load
-from proofs.processes import Service, wait_until
+from proofs.processes import kill_service, wait_until
 from proofs.stack import Stack
 
 MAX_ATTEMPT_COUNT = 120
 DATABASE_OUTAGE_SECONDS = 2
 
 Fault = Callable[[Load], AbstractContextManager[None]]
-
-
-@contextmanager
-def kill_service(service: Service) -> Iterator[None]:
-    service.kill()
-    yield
-    service.start()
-    service.wait_until_listening()
 
 
 def kill_http_server(load: Load) -> AbstractContextManager[None]:

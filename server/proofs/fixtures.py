@@ -4,6 +4,7 @@ from datetime import timedelta
 from itertools import count
 from typing import Any, NamedTuple
 
+from django.contrib.auth.hashers import make_password
 from django.utils import timezone
 
 from cabas.accounts.models import Role, User, UserStatus
@@ -13,6 +14,8 @@ from cabas.stores.models import StaffMember, Store, StoreCategory
 from proofs.client import ApiClient
 
 IBAN = "FR7630006000011234567890189"
+PASSWORD = "correct-horse-42"
+PASSWORD_HASH = make_password(PASSWORD)
 TIP_CENTS = 600
 
 _serial_numbers = count()
@@ -39,6 +42,7 @@ def create_account(role: Role, **fields: Any) -> Account:
         status=UserStatus.ACTIVE,
         email=f"user{next(_serial_numbers)}@proof.example",
         first_name="Camille",
+        password=PASSWORD_HASH,
         **fields,
     )
     return Account(str(user.id), issue_token(user=user))

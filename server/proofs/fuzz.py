@@ -55,6 +55,7 @@ def run_schemathesis(
             f"--url=http://{HOST}:{port}",
             f"--checks={','.join(CHECKS)}",
             f"--seed={SEED}",
+            "--header=X-Forwarded-Proto: https",
             "--generation-database=none",
             "--generation-with-security-parameters=false",
             "--suppress-health-check=all",

@@ -8,7 +8,6 @@ from django.utils import timezone
 from PIL import Image
 
 from cabas.accounts.models import Role, User
-from cabas.accounts.tokens import issue_token
 from cabas.notifications.models import Notification
 from cabas.wallet.models import WalletTransaction
 from proofs import fixtures
@@ -16,6 +15,7 @@ from proofs.client import PROXY_HEADERS, TIMEOUT_SECONDS, ApiClient
 from proofs.fixtures import Account, Order
 from proofs.processes import HOST
 
+SESSION_ENDING_OPERATIONS = ("POST /auth/logout", "DELETE /account")
 ROUTE = {
     "name": "Work",
     "start": {"postalCode": "44000"},
@@ -29,6 +29,7 @@ def build_fuzz_fixture(client: ApiClient, role: str) -> dict[str, Any]:
     staff, deliverer = fixtures.create_staff(), fixtures.create_deliverer(client)
     agent = fixtures.create_account(Role.AGENT)
     orders = create_orders(client, staff, deliverer)
+    booking = client.call("POST", f"/deliveries/{orders[-1].id}/book", deliverer.token)
     route = client.call("POST", "/routes", deliverer.token, **ROUTE)
     message = send_photo(client, deliverer)
     thread = client.call("POST", "/agent/threads", agent.token, userId=deliverer.id)
@@ -48,37 +49,51 @@ def build_fuzz_fixture(client: ApiClient, role: str) -> dict[str, Any]:
     }
     field_values = {
         **{name: [details[name]] for name in ("postalCode", "town", "windowStart", "windowEnd")},
+        **{name: [ROUTE[name]] for name in ("start", "end", "days", "departTime")},
         "amountCents": [1, 100],
         "birthDate": ["1990-01-01"],
         "code": [order.handover_code for order in orders],
         "deliveryId": order_ids,
-        "end": [ROUTE["end"]],
+        "file": [f"{';'.join(details)}\n{';'.join(map(str, details.values()))}"],
         "hasCar": [True],
+        "holderName": ["Camille Martin"],
         "iban": [fixtures.IBAN],
         "ids": [order_ids[:2]],
         "lastMessageId": [message["id"]],
         "lat": [47.27],
         "lon": [-1.62],
         "messageId": [message["id"]],
+        "password": [fixtures.PASSWORD],
+        "newPassword": [fixtures.PASSWORD],
+        "pickupToken": [booking["pickupToken"]],
         "phone": [fixtures.generate_phone() for _ in range(20)],
         "recipientPhone": [details["recipientPhone"]],
         "routeId": [route["id"]],
-        "start": [ROUTE["start"]],
+        "text": ["Hello"],
         "userId": [deliverer.id, staff.id],
         "windows": [f"{details['windowStart']}/{details['windowEnd']}"],
     }
-    is_anonymous = role not in accounts
     return {
-        "token": "" if is_anonymous else issue_token(user=user),
-        "logout_token": "" if is_anonymous else issue_token(user=user),
+        "token": accounts[role].token if role in accounts else "",
+        "token_by_operation": {
+            operation: create_disposable_account(client, role).token
+            for operation in SESSION_ENDING_OPERATIONS
+            if role in accounts
+        },
         "values": path_values | field_values,
     }
 
 
+def create_disposable_account(client: ApiClient, role: str) -> Account:
+    if role == Role.DELIVERER:
+        return fixtures.create_deliverer(client)
+    return fixtures.create_account(Role(role))
+
+
 def create_orders(client: ApiClient, staff: Account, deliverer: Account) -> list[Order]:
-    """Return orders that are delivered, failed, collected, booked and open."""
+    """Return orders that are delivered, failed, collected and open."""
     orders = [fixtures.publish_order(client, staff) for _ in range(6)]
-    delivered, failed, collected, booked = orders[:4]
+    delivered, failed, collected = orders[:3]
 
     def collect_order(order: Order) -> None:
         client.call("POST", f"/deliveries/{order.id}/book", deliverer.token)
@@ -91,7 +106,6 @@ def create_orders(client: ApiClient, staff: Account, deliverer: Account) -> list
     path = f"/deliveries/{failed.id}/problems"
     client.call("POST", path, deliverer.token, problemType="recipient_absent")
     collect_order(collected)
-    client.call("POST", f"/deliveries/{booked.id}/book", deliverer.token)
     return orders
 
 

@@ -33,21 +33,17 @@ def replace_fields(fields: dict[str, Any]) -> dict[str, Any]:
 @schemathesis.hook
 def before_call(context: HookContext, case: Case[Any], kwargs: dict[str, Any]) -> None:
     for name, value in case.path_parameters.items():
-        # The values of "/routes/{routeId}" are listed under "routes".
+        # The values of "/routes/{routeId}" are listed under "/routes".
         collection = case.path.partition(f"/{{{name}}}")[0].rpartition("/")[2]
         case.path_parameters[name] = choose_value(f"/{collection}", value)
     case.query = replace_fields(case.query)
     if isinstance(case.body, dict):
         case.body = replace_fields(case.body)
 
-    # A logout must not end the session of the run, and the per-address limit must not apply.
-    token = _fixture["logout_token" if case.path == "/auth/logout" else "token"]
-    kwargs["headers"] = {
-        **(kwargs.get("headers") or {}),
-        "Authorization": f"Bearer {token}",
-        "X-Forwarded-Proto": "https",
-        "X-Forwarded-For": f"2001:db8::{_random.getrandbits(16):x}",
-    }
+    token = _fixture["token_by_operation"].get(case.operation.label, _fixture["token"])
+    case.headers["Authorization"] = f"Bearer {token}"
+    # As the proxy, name another client each time, so that the per-address limit is not reached.
+    case.headers["X-Forwarded-For"] = f"2001:db8::{_random.getrandbits(16):x}"
 
 
 @schemathesis.hook

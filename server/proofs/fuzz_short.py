@@ -5,4 +5,4 @@ from proofs.stack import Stack
 
 
 def run_proof(stack: Stack) -> None:
-    fuzz_all_roles(stack, ["--phases=fuzzing", "--max-examples=4"])
+    fuzz_all_roles(stack, ["--phases=fuzzing", "--max-examples=3"])

@@ -2,8 +2,8 @@ import os
 import signal
 import socket
 import subprocess
-from collections.abc import Callable
-from contextlib import ExitStack, suppress
+from collections.abc import Callable, Iterator
+from contextlib import ExitStack, contextmanager, suppress
 from dataclasses import dataclass, field
 from pathlib import Path
 from time import monotonic, sleep
@@ -76,3 +76,12 @@ class Service:
 
     def read_log(self) -> str:
         return self.log_path.read_text(errors="replace")
+
+
+@contextmanager
+def kill_service(service: Service) -> Iterator[None]:
+    """Kill `service`, and start it again at the end of the block."""
+    service.kill()
+    yield
+    service.start()
+    service.wait_until_listening()

@@ -1,16 +1,17 @@
-"""One delivery, one live chat and one rate limit, each across the two HTTP servers."""
+"""A delivery, a live chat and a rate limit across the two HTTP servers, then two short faults."""
 
 import json
 import re
 from time import monotonic, sleep
 
 from django.conf import settings
+from django.db import connection
 
 from cabas.accounts.models import Role
 from proofs import fixtures
 from proofs.client import ApiClient, open_live_socket, wait_for_topic
 from proofs.fixtures import Account
-from proofs.processes import wait_until
+from proofs.processes import kill_service, wait_until
 from proofs.stack import Stack
 
 # Longer than redis-py's default read timeout, which drops the sockets of `RedisChannelLayer`.
@@ -24,6 +25,8 @@ def run_proof(stack: Stack) -> None:
     check_live_chat(stack, deliverer)
     check_shared_rate_limit(stack)
     check_logs(stack, deliverer)
+    check_database_reconnection(stack, deliverer)
+    check_delivery_without_redis(stack, deliverer)
 
 
 def check_probes_and_static_files(stack: Stack) -> None:
@@ -44,7 +47,7 @@ def sign_up_deliverer(stack: Stack) -> Account:
         "POST",
         "/auth/signup",
         email="noa@proof.example",
-        password="correct-horse-42",
+        password=fixtures.PASSWORD,
         firstName="Noa",
         birthDate="1990-01-01",
         phone=phone,
@@ -116,3 +119,24 @@ def check_logs(stack: Stack, deliverer: Account) -> None:
     logs = stack.read_application_logs()
     assert [text for text in secrets + personal_data if text in logs] == []
     assert '"level": "error"' not in logs
+
+
+def check_database_reconnection(stack: Stack, deliverer: Account) -> None:
+    with connection.cursor() as cursor:
+        cursor.execute(
+            "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity"
+            " WHERE backend_type = 'client backend' AND pid <> pg_backend_pid()"
+        )
+    client = ApiClient(*stack.http_ports)
+    for _ in range(8):
+        client.call("GET", "/account", deliverer.token)
+
+
+def check_delivery_without_redis(stack: Stack, deliverer: Account) -> None:
+    client, staff = ApiClient(*stack.http_ports), fixtures.create_staff()
+    with kill_service(stack.redis):
+        order = fixtures.publish_order(client, staff)
+        client.call("POST", f"/deliveries/{order.id}/book", deliverer.token)
+        client.call("POST", f"/store/deliveries/{order.id}/pickup", staff.token)
+        path = f"/deliveries/{order.id}/handover"
+        client.call("POST", path, deliverer.token, code=order.handover_code)

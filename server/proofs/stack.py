@@ -43,8 +43,8 @@ class Stack:
         ]
         live_arguments = f"{UVICORN_ARGUMENTS} --host={HOST} --port={self.live_port}"
         self.live = self._build_service("live", live_arguments, self.live_port)
-        self.worker = self._build_service("worker", "celery --app=config worker --concurrency=2")
-        self.beat = self._build_service("beat", "celery --app=config beat")
+        self.worker = self._build_service("worker", "celery --quiet --app=config worker --concurrency=2")
+        self.beat = self._build_service("beat", "celery --quiet --app=config beat")
         self.application_services = [*self.http_servers, self.live, self.worker, self.beat]
 
     def _build_environment(self) -> dict[str, str]:
