@@ -34,7 +34,8 @@ def run_proof(stack: Stack) -> None:
     restored_ids = list_withdrawal_ids(restored_url)
     assert restored_ids >= acknowledged_ids
     stack.run_management_command("audit_ledger", DATABASE_URL=restored_url)
-    print(f"The dump holds {len(restored_ids)} of {ORDER_COUNT} withdrawals and passes the audit")
+    restored_count = len(restored_ids.intersection(load.withdrawal_ids))
+    print(f"The dump holds {restored_count} of {ORDER_COUNT} withdrawals and passes the audit")
     check_key_rotation(stack, restored_url)
 
 

@@ -3,6 +3,7 @@
 from datetime import timedelta
 from itertools import count
 from typing import Any, NamedTuple
+from uuid import UUID
 
 from django.contrib.auth.hashers import make_password
 from django.utils import timezone
@@ -22,7 +23,7 @@ _serial_numbers = count()
 
 
 class Account(NamedTuple):
-    id: str
+    id: UUID
     token: str
 
 
@@ -45,7 +46,7 @@ def create_account(role: Role, **fields: Any) -> Account:
         password=PASSWORD_HASH,
         **fields,
     )
-    return Account(str(user.id), issue_token(user=user))
+    return Account(user.id, issue_token(user=user))
 
 
 def create_deliverer(client: ApiClient) -> Account:

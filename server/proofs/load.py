@@ -5,7 +5,7 @@ from collections.abc import Callable, Sequence
 from concurrent.futures import ThreadPoolExecutor
 from functools import partial
 from threading import Barrier
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 from django.db import connection
 
@@ -45,7 +45,7 @@ class Load:
         self.staff = fixtures.create_staff()
         self.deliverers = [fixtures.create_deliverer(client) for _ in range(DELIVERER_COUNT)]
         self.orders = [fixtures.publish_order(client, self.staff) for _ in range(order_count)]
-        self.winner_id_by_order_id: dict[str, str] = {}
+        self.winner_id_by_order_id: dict[str, UUID] = {}
         self.withdrawal_ids: list[str] = []
 
     def deliver_orders(self, orders: list[Order]) -> None:
@@ -103,7 +103,7 @@ class Load:
         delivered = Delivery.objects.filter(
             id__in=[order.id for order in self.orders], status=DeliveryStatus.DELIVERED
         )
-        stored_winners = {str(row.id): str(row.deliverer_id) for row in delivered}
+        stored_winners = {str(row.id): row.deliverer_id for row in delivered}
         assert stored_winners == self.winner_id_by_order_id
 
         rows = WalletTransaction.objects.filter(user__in=[user.id for user in self.deliverers])

@@ -3,6 +3,7 @@
 import json
 import re
 from time import monotonic, sleep
+from uuid import UUID
 
 from django.conf import settings
 from django.db import connection
@@ -55,7 +56,7 @@ def sign_up_deliverer(stack: Stack) -> Account:
     )
     [code] = re.findall(r"\b\d{6}\b", wait_for_sms(stack, phone))
     client.call("POST", "/auth/verify-phone", session["token"], code=code)
-    return Account(session["user"]["id"], session["token"])
+    return Account(UUID(session["user"]["id"]), session["token"])
 
 
 def check_delivery(stack: Stack, deliverer: Account) -> None:

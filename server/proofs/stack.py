@@ -43,7 +43,9 @@ class Stack:
         ]
         live_arguments = f"{UVICORN_ARGUMENTS} --host={HOST} --port={self.live_port}"
         self.live = self._build_service("live", live_arguments, self.live_port)
-        self.worker = self._build_service("worker", "celery --quiet --app=config worker --concurrency=2")
+        self.worker = self._build_service(
+            "worker", "celery --quiet --app=config worker --concurrency=2"
+        )
         self.beat = self._build_service("beat", "celery --quiet --app=config beat")
         self.application_services = [*self.http_servers, self.live, self.worker, self.beat]
 
