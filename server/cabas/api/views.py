@@ -5,6 +5,7 @@ from functools import cached_property
 from typing import Any, cast
 
 from django.core.exceptions import ValidationError
+from django.db import DataError
 from django.db.models import QuerySet
 from djangorestframework_camel_case.util import underscoreize
 from rest_framework.request import Request
@@ -64,7 +65,7 @@ class BaseView(APIView):
         paginator.ordering = ordering
         try:
             rows = paginator.paginate_queryset(queryset, self.request) or []
-        except (ValidationError, ValueError, OverflowError) as error:
+        except (DataError, OverflowError, ValidationError, ValueError) as error:
             raise InvalidInputError(field="cursor") from error
         context = {"request": self.request, **(get_context(rows) if get_context else {})}
         serializer = serializer_class(rows, many=True, context=context)

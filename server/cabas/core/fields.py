@@ -1,6 +1,7 @@
 """Serializer fields shared by the API and the CSV import."""
 
 import math
+from datetime import UTC, datetime
 from typing import Any
 
 from rest_framework import serializers
@@ -25,6 +26,16 @@ class OptionalTextField(serializers.CharField):
 
     def run_validation(self, data: Any = empty) -> str:
         return super().run_validation(data) or ""
+
+
+class UtcDateTimeField(serializers.DateTimeField):
+    """Returns the time in UTC, and refuses one that overflows in the conversion."""
+
+    def to_internal_value(self, value: Any) -> datetime:
+        try:
+            return super().to_internal_value(value).astimezone(UTC)
+        except OverflowError:
+            self.fail("overflow")
 
 
 class FiniteFloatField(serializers.FloatField):

@@ -1,7 +1,7 @@
 """The rules of an order's input, shared by the store API and the CSV import."""
 
 from dataclasses import dataclass
-from datetime import UTC, datetime
+from datetime import datetime
 from typing import Any
 from zoneinfo import ZoneInfo
 
@@ -10,7 +10,13 @@ from django.utils.translation import gettext, gettext_lazy
 from rest_framework import serializers
 
 from cabas.core.errors import InvalidInputError
-from cabas.core.fields import LatitudeField, LongitudeField, MobilePhoneField, OptionalTextField
+from cabas.core.fields import (
+    LatitudeField,
+    LongitudeField,
+    MobilePhoneField,
+    OptionalTextField,
+    UtcDateTimeField,
+)
 from cabas.deliveries.models import (
     BOOKING_CUTOFF,
     MAX_BAGS,
@@ -49,17 +55,11 @@ class OrderDetails:
     requires_age_check: bool
 
 
-class StoreDateTimeField(serializers.DateTimeField):
-    """Reads a time without an offset in the zone of `context["store"]`, and returns it in UTC."""
+class StoreDateTimeField(UtcDateTimeField):
+    """Reads a time without an offset in the zone of `context["store"]`."""
 
     def default_timezone(self) -> ZoneInfo:
         return ZoneInfo(self.context["store"].time_zone)
-
-    def to_internal_value(self, value: Any) -> datetime:
-        try:
-            return super().to_internal_value(value).astimezone(UTC)
-        except OverflowError:
-            self.fail("overflow")
 
 
 class TipCentsField(serializers.IntegerField):

@@ -55,6 +55,14 @@ def test_cursor_with_an_invalid_position_returns_422(deliverer_client):
     assert (response.status_code, list(response.json()["fieldErrors"])) == (422, ["cursor"])
 
 
+def test_cursor_with_a_null_character_returns_422(staff_client):
+    response = staff_client.get(
+        "/store/deliveries", {"segment": "to_prepare", "cursor": "cD0lMDA="}
+    )
+
+    assert (response.status_code, list(response.json()["fieldErrors"])) == (422, ["cursor"])
+
+
 def test_responses_are_not_cacheable(deliverer_client):
     assert deliverer_client.get("/account")["Cache-Control"] == "no-store"
 
