@@ -10,6 +10,8 @@ class CursorPagination(pagination.CursorPagination):
     """Forward-only pages of `{results, next}`."""
 
     page_size = PAGE_SIZE
+    # Rows with equal sort keys are paged by offset, and one import can create 2,000 of them.
+    offset_cutoff = 100_000
 
     def get_paginated_response(self, data: Any) -> Response:
         return Response({"results": data, "next": self.get_next_link()})
