@@ -26,7 +26,7 @@ export function createServerCommands(
   return [
     {
       name: 'api',
-      command: `${PYTHON} -m uvicorn config.asgi:application --lifespan off --log-level warning ${uvicornArguments}`,
+      command: `${PYTHON} -m uvicorn dev.asgi:application --lifespan off --log-level warning ${uvicornArguments}`,
       cwd: SERVER_DIRECTORY,
       env,
     },
