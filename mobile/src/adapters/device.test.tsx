@@ -139,3 +139,11 @@ test("DateTimePicker uses the app's language", async () => {
 
   expect(screen.root.props).toMatchObject({ locale: 'fr-FR', confirmTextIOS: 'Valider' });
 });
+
+test('DateTimePicker accepts dates before 1970 when it has no minimumDate', () => {
+  render(
+    <device.DateTimePicker isVisible mode="date" onConfirm={jest.fn()} onCancel={jest.fn()} />,
+  );
+
+  expect(screen.root.props.minimumDate.getFullYear()).toBe(1900);
+});
