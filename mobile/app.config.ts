@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { type ConfigPlugin, withInfoPlist } from 'expo/config-plugins';
 
 const PRIMARY_COLOR = '#006DE2';
 const DARK_HEADER_COLOR = '#0B3E7A';
@@ -28,7 +29,6 @@ const FRENCH_PERMISSION_TEXTS: typeof ENGLISH_PERMISSION_TEXTS = {
 const config: ExpoConfig = {
   name: 'Cabas',
   slug: 'cabas',
-  scheme: 'cabas',
   version: '1.0.0',
   platforms: ['ios', 'android'],
   orientation: 'portrait',
@@ -104,4 +104,12 @@ const config: ExpoConfig = {
   },
 };
 
-export default config;
+/** expo-task-manager declares the `fetch` background mode, which the app never uses. */
+const withoutBackgroundFetch: ConfigPlugin = (baseConfig) =>
+  withInfoPlist(baseConfig, (plistConfig) => {
+    const infoPlist = plistConfig.modResults;
+    infoPlist.UIBackgroundModes = infoPlist.UIBackgroundModes?.filter((mode) => mode !== 'fetch');
+    return plistConfig;
+  });
+
+export default withoutBackgroundFetch(config);

@@ -65,7 +65,6 @@ export function createFakeDevice(): FakeDevice {
     linking: {
       callPhone: createResolvingMock(),
       openNavigation: createResolvingMock(),
-      openUrl: createResolvingMock(),
       openSettings: createResolvingMock(),
     },
     haptics: { playFeedback: jest.fn() },

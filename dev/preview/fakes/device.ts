@@ -33,7 +33,6 @@ export const fakeDevice: Device = {
   linking: {
     callPhone: (phone) => recordUrl(buildCallUrl(phone)),
     openNavigation: (address) => recordUrl(buildNavigationUrl(address, 'android')),
-    openUrl: recordUrl,
     openSettings: () => recordUrl('app-settings:'),
   },
   haptics: { playFeedback: (feedback) => void deviceLog.haptics.push(feedback) },

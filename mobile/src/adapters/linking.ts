@@ -11,6 +11,5 @@ async function openUrl(url: string): Promise<void> {
 export const linking: Linking = {
   callPhone: (phone) => openUrl(buildCallUrl(phone)),
   openNavigation: (address) => openUrl(buildNavigationUrl(address, PHONE_PLATFORM)),
-  openUrl,
   openSettings: () => ExpoLinking.openSettings(),
 };

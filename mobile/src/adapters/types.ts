@@ -54,7 +54,6 @@ export type Linking = {
   callPhone: (phone: string) => Promise<void>;
   /** Opens the maps app with `address` (street, postal code and town) as the destination. */
   openNavigation: (address: string) => Promise<void>;
-  openUrl: (url: string) => Promise<void>;
   openSettings: () => Promise<void>;
 };
 

@@ -13,7 +13,7 @@ declare module 'i18next' {
   }
 }
 
-export function getDeviceLanguage(): Language {
+function getDeviceLanguage(): Language {
   return getLocales()[0].languageCode === 'fr' ? 'fr' : 'en';
 }
 
@@ -22,7 +22,7 @@ export function getLanguage(): Language {
 }
 
 void i18next.use(initReactI18next).init({
-  // The annotation makes a key that is missing in French a type error.
+  // `satisfies` makes a key that is missing in French a type error.
   resources: { en: { translation: en }, fr: { translation: fr satisfies typeof en } },
   lng: getDeviceLanguage(),
   fallbackLng: 'en',
