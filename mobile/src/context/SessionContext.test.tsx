@@ -1,3 +1,4 @@
+import { onlineManager } from '@tanstack/react-query';
 import { act, renderHook, waitFor } from '@testing-library/react-native';
 
 import { createFakeDevice, type FakeDevice } from '../../test/fakeDevice';
@@ -67,6 +68,16 @@ test('signOut erases the token and the recipients while offline', async () => {
   expect(await device.secureStorage.getItem('recipients')).toBeNull();
 });
 
+test('signOut while offline revokes the token at the reconnection', async () => {
+  mockApi.onPost('/auth/logout').networkErrorOnce().onPost('/auth/logout').reply(204);
+  const session = renderSession();
+  await act(async () => session.current.signOut());
+
+  await act(async () => onlineManager.setOnline(true));
+
+  expect(getRequests('post', '/auth/logout')[1]?.headers?.Authorization).toBe('Bearer first-token');
+});
+
 test('signOut stops the location task and the pushes', async () => {
   const session = renderSession();
 
@@ -83,6 +94,15 @@ test('a 401 ends the session and keeps who was signed in', async () => {
   await act(() => api.get('/account').catch(() => undefined));
 
   expect(session.current).toMatchObject({ user: null, expiredUser: SESSION.user });
+});
+
+test("a 401 removes the account's delivered pushes", async () => {
+  mockApi.onGet('/account').reply(401, { code: 'unauthenticated', message: 'Log in.' });
+  renderSession();
+
+  await act(() => api.get('/account').catch(() => undefined));
+
+  expect(device.push.unregister).toHaveBeenCalled();
 });
 
 test("updateUser ignores another account's late response", () => {

@@ -13,8 +13,9 @@ import { useTranslation } from 'react-i18next';
 import type { Device } from '../adapters/types';
 import { getLanguage, type Language } from '../locales/i18n';
 import { activateAccountStorage } from '../services/accountStorage';
-import { buildAuthorization, httpClient, setCredentials } from '../services/httpClient';
+import { setCredentials } from '../services/httpClient';
 import { saveLanguage } from '../services/languagePreference';
+import { revokeToken, revokeTokenWhenOnline } from '../services/logout';
 import { stopTracking } from '../services/positionTracking';
 import { writeRecipients } from '../services/recipientStorage';
 import {
@@ -44,13 +45,6 @@ type SessionState = { session: StoredSession | null; expiredUser: User | null };
 
 const SessionContext = createContext<Session | null>(null);
 
-/** Best effort: offline, the token is only erased, and expires on the server. */
-function revokeToken(token: string): void {
-  httpClient
-    .post('/auth/logout', undefined, { headers: { Authorization: buildAuthorization(token) } })
-    .catch(() => undefined);
-}
-
 async function eraseDeliveryData(device: Device): Promise<void> {
   await Promise.all([stopTracking(device), writeRecipients(device.secureStorage, {})]);
 }
@@ -72,10 +66,17 @@ export function SessionProvider({
   // A layout effect runs before the screens' first requests.
   useLayoutEffect(() => {
     if (!session) return;
-    const onRevoked = () => setState({ session: null, expiredUser: session.user });
-    setCredentials({ token: session.token, onRevoked });
+    setCredentials({
+      token: session.token,
+      onRevoked() {
+        setState({ session: null, expiredUser: session.user });
+        void device.push.unregister();
+      },
+    });
     return () => setCredentials(null);
-  }, [session]);
+  }, [device, session]);
+
+  useEffect(() => revokeTokenWhenOnline(device.secureStorage), [device]);
 
   useEffect(
     () => retryUntilUnlocked(() => writeSession(device.secureStorage, session)),
@@ -97,7 +98,7 @@ export function SessionProvider({
       signOut() {
         setCredentials(null);
         setState({ session: null, expiredUser: null });
-        if (session) revokeToken(session.token);
+        if (session) void revokeToken(device.secureStorage, session.token);
         void device.push.unregister();
       },
       updateUser: (user) =>
