@@ -88,4 +88,4 @@ def print_coverage(stack: Stack) -> None:
     status_counts = Counter(status for status, _ in responses)
     print(f"{len(responses)} requests to {len(operations)} operations")
     print(f"Statuses: {dict(sorted(status_counts.items()))}")
-    print(f"Never a 2xx: {', '.join(sorted(operations - successful_operations))}")
+    print(f"Never a 2xx: {sorted(operations - successful_operations)}")

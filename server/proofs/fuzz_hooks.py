@@ -48,5 +48,7 @@ def before_call(context: HookContext, case: Case[Any], kwargs: dict[str, Any]) -
 
 @schemathesis.hook
 def after_call(context: HookContext, case: Case[Any], response: Response) -> None:
+    if case.method.lower() != case.operation.method.lower():
+        return  # A probe with another method says nothing about the operation's coverage.
     with _fixture_path.with_suffix(".responses").open("a") as file:
         print(response.status_code, case.operation.label, file=file)
