@@ -6,6 +6,7 @@ from config.health import report_health, report_readiness
 admin.site.site_header = "Cabas administration"
 admin.site.site_title = "Cabas"
 admin.site.site_url = None
+admin.site.enable_nav_sidebar = False
 
 urlpatterns = [
     path("", include("cabas.api.urls")),
