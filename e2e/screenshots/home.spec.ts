@@ -45,7 +45,7 @@ test('home list and filters', async ({ openApp, t }) => {
   await expect(app.getByText(t('deliveries.card.addressHidden')).first()).toBeVisible();
   await capture(app, 'home-list');
 
-  await app.getButton(t('home.time.any')).click();
+  await app.getButton(t('home.time.chip')).click();
   await capture(app, 'home-time-filter');
 });
 

@@ -47,7 +47,7 @@ test('first route', async ({ openApp, t }) => {
   await app.getButton(t('routes.form.save')).click();
   await capture(app, 'route-form-errors');
 
-  await app.getByLabel(t('routes.form.name')).fill(t('routes.form.namePlaceholder'));
+  await app.getByLabel(t('routes.form.name')).fill(DEMO_ROUTE_NAME);
   await app.getByLabel(t('map.address.postalCode')).first().fill('44000');
   await app.getByLabel(t('map.address.postalCode')).last().fill('44360');
   await app.getButton('Cordemais').scrollIntoViewIfNeeded();

@@ -76,32 +76,32 @@ export const DeliveryCard = memo(function DeliveryCard({
           {badge ? <Pill label={badge} tone="success" icon={TrendingUp} /> : null}
           {status && <DeliveryStatusPill status={status} />}
         </View>
-        <View style={styles.body}>
-          <OriginDestination
-            origin={{ title: store.name, subtitle: storeSubtitle }}
-            destination={{
-              title: formatTown(delivery),
-              subtitle: orderRef
-                ? t('deliveries.orderRef', { orderRef })
-                : t('deliveries.card.addressHidden'),
-            }}
-            style={styles.stops}
-          />
-          <View style={styles.tip}>
-            <Text
-              variant="title"
-              tone={isTipLost ? 'secondary' : 'default'}
-              style={isTipLost && styles.lostTip}
-            >
-              {formatMoney(delivery.tipCents)}
-            </Text>
-            <Text variant="small" tone="secondary">
-              {offer
-                ? t('deliveries.card.netGain', { amount: formatMoney(offer.netGainCents) })
-                : t(isTipLost ? 'deliveries.card.noTip' : 'deliveries.card.tip')}
-            </Text>
-          </View>
-        </View>
+        <OriginDestination
+          origin={{ title: store.name, subtitle: storeSubtitle }}
+          destination={{
+            title: formatTown(delivery),
+            subtitle: orderRef
+              ? t('deliveries.orderRef', { orderRef })
+              : t('deliveries.card.addressHidden'),
+          }}
+          right={
+            <View style={styles.tip}>
+              <Text
+                variant="title"
+                tone={isTipLost ? 'secondary' : 'default'}
+                style={isTipLost && styles.lostTip}
+              >
+                {formatMoney(delivery.tipCents)}
+              </Text>
+              <Text variant="small" tone="secondary">
+                {offer && offer.netGainCents < delivery.tipCents
+                  ? t('deliveries.card.netGain', { amount: formatMoney(offer.netGainCents) })
+                  : t(isTipLost ? 'deliveries.card.noTip' : 'deliveries.card.tip')}
+              </Text>
+            </View>
+          }
+          style={styles.stops}
+        />
         <Perforation />
         <OrderFacts
           bags={delivery.bags}
@@ -133,13 +133,7 @@ const useStyles = createStyles(({ colors, spacing }) => ({
   },
   window: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
   windowLabel: { flexShrink: 1 },
-  body: {
-    flexDirection: 'row',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-  },
-  stops: { flex: 1 },
+  stops: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   tip: { alignItems: 'flex-end' },
   lostTip: { textDecorationLine: 'line-through' },
   facts: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.md },

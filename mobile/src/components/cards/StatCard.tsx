@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Tone } from '../../constants/colors';
 import { spacing } from '../../constants/theme';
+import { MAX_COMPACT_FONT_SCALE } from '../../constants/typography';
 import { Card } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';
 import { Text } from '../ui/Text';
@@ -14,27 +15,26 @@ type StatCardProps = { label: string; value: string; icon: LucideIcon; tone?: To
 export function StatCard({ label, value, icon, tone }: StatCardProps): ReactElement {
   return (
     <Card accessible style={styles.card}>
-      <View style={styles.row}>
-        <Text variant="title" weight="extrabold">
-          {value}
+      <View style={styles.heading}>
+        <Text
+          variant="overline"
+          tone="secondary"
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          style={styles.label}
+        >
+          {label}
         </Text>
         <IconTile icon={icon} tone={tone} size={32} />
       </View>
-      <Text variant="overline" tone="secondary">
-        {label}
+      <Text variant="title" weight="extrabold" numberOfLines={1} adjustsFontSizeToFit>
+        {value}
       </Text>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flex: 1, gap: 2 },
-  // The icon moves above a value that is too wide to share its line.
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap-reverse',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.xs,
-  },
+  card: { flex: 1, justifyContent: 'space-between', gap: 2, padding: spacing.md },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  label: { flex: 1 },
 });

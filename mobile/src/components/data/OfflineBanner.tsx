@@ -40,14 +40,17 @@ export function OfflineBanner({ updatedAt }: OfflineBannerProps): ReactElement |
   );
 }
 
-const useStyles = createStyles(({ colors, spacing }) => ({
+const useStyles = createStyles(({ colors, spacing, radius }) => ({
   banner: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
+    // The strip extends under the header, to fill the space beside its rounded corners.
+    marginTop: -radius.sheet,
+    paddingTop: radius.sheet + spacing.sm,
+    paddingBottom: spacing.sm,
     backgroundColor: colors.warning.tint,
   },
   message: { flexShrink: 1 },

@@ -10,13 +10,11 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import type { Tone } from '../../constants/colors';
-import { createStyles } from '../../context/ThemeContext';
 import type { Schema } from '../../services/api';
 import { formatDateTime } from '../../utils/dates';
-import { IconTile, Text } from '../ui';
+import { IconTile, Text, TimelineItem } from '../ui';
 
 import { STATUS_APPEARANCES } from './DeliveryStatusPill';
 import { PROBLEM_TYPES } from './problemTypes';
@@ -40,7 +38,6 @@ type TimelineEntryProps = { event: DeliveryEvent; timeZone?: string; isLast: boo
 
 export function TimelineEntry({ event, timeZone, isLast }: TimelineEntryProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const problemType = PROBLEM_TYPES.find((type) => type === event.reason);
   const reason = problemType ? t(`deliveries.problem.${problemType}.title`) : event.reason;
   const actor =
@@ -49,26 +46,15 @@ export function TimelineEntry({ event, timeZone, isLast }: TimelineEntryProps): 
       : event.actorName;
 
   return (
-    <View accessible role="listitem" style={styles.entry}>
-      <View style={styles.track}>
-        <IconTile {...EVENT_APPEARANCES[event.type]} size={32} round />
-        {!isLast && <View style={styles.connector} />}
-      </View>
-      <View style={[styles.texts, !isLast && styles.spacedTexts]}>
-        <Text variant="smallStrong">{t(`deliveries.timeline.event.${event.type}`)}</Text>
-        <Text variant="caption" tone="secondary">
-          {[formatDateTime(event.createdAt, timeZone), actor].filter(Boolean).join(' · ')}
-        </Text>
-        {reason ? <Text variant="small">{reason}</Text> : null}
-      </View>
-    </View>
+    <TimelineItem
+      marker={<IconTile {...EVENT_APPEARANCES[event.type]} size={32} round />}
+      connector={isLast ? 'none' : 'plain'}
+    >
+      <Text variant="smallStrong">{t(`deliveries.timeline.event.${event.type}`)}</Text>
+      <Text variant="caption" tone="secondary">
+        {[formatDateTime(event.createdAt, timeZone), actor].filter(Boolean).join(' · ')}
+      </Text>
+      {reason ? <Text variant="small">{reason}</Text> : null}
+    </TimelineItem>
   );
 }
-
-const useStyles = createStyles(({ colors, spacing }) => ({
-  entry: { flexDirection: 'row', gap: spacing.md },
-  track: { alignItems: 'center' },
-  connector: { flex: 1, width: 2, marginVertical: 2, backgroundColor: colors.divider },
-  texts: { flex: 1, gap: 1 },
-  spacedTexts: { paddingBottom: spacing.lg },
-}));

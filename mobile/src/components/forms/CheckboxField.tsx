@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
-import { useController, type FieldValues } from 'react-hook-form';
+import { type FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { MIN_TARGET_SIZE } from '../../constants/theme';
@@ -11,6 +11,7 @@ import { Text } from '../ui/Text';
 
 import { FieldError } from './FieldError';
 import type { FieldProps } from './fieldProps';
+import { useScrollingController } from './useScrollingController';
 
 export function CheckboxField<Values extends FieldValues, Output = Values>({
   control,
@@ -18,11 +19,11 @@ export function CheckboxField<Values extends FieldValues, Output = Values>({
   label,
   hint,
 }: Omit<FieldProps<Values, Output>, 'optional'>): ReactElement {
-  const { field, fieldState } = useController({ control, name });
+  const { field, fieldState, frameRef } = useScrollingController({ control, name });
   const styles = useStyles();
   const isChecked = Boolean(field.value);
   return (
-    <View style={styles.field}>
+    <View ref={frameRef} style={styles.field}>
       <PressableScale
         role="checkbox"
         aria-label={label}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useController, type FieldValues } from 'react-hook-form';
+import { type FieldValues } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
@@ -9,6 +9,7 @@ import type { Option, OptionValue } from '../ui/option';
 
 import { FieldFrame } from './FieldFrame';
 import type { FieldProps } from './fieldProps';
+import { useScrollingController } from './useScrollingController';
 
 type ChoiceFieldProps<Values extends FieldValues, Output> = FieldProps<Values, Output> & {
   options: readonly Option<OptionValue>[];
@@ -23,9 +24,9 @@ export function ChoiceField<Values extends FieldValues, Output = Values>({
   variant = 'chips',
   ...frame
 }: ChoiceFieldProps<Values, Output>): ReactElement {
-  const { field, fieldState } = useController({ control, name });
+  const { field, fieldState, frameRef } = useScrollingController({ control, name });
   return (
-    <FieldFrame {...frame} error={fieldState.error?.message}>
+    <FieldFrame ref={frameRef} {...frame} error={fieldState.error?.message}>
       {variant === 'segments' ? (
         <SegmentedControl
           role="radiogroup"

@@ -1,6 +1,6 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import { useState, type ReactElement } from 'react';
-import { useController, type FieldValues } from 'react-hook-form';
+import { type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useDevice } from '../../context/DeviceContext';
@@ -10,6 +10,7 @@ import { getToday } from '../../utils/timeZones';
 import { FieldFrame } from './FieldFrame';
 import { PickerButton } from './PickerButton';
 import type { FieldProps } from './fieldProps';
+import { useScrollingController } from './useScrollingController';
 
 type DateFieldProps<Values extends FieldValues, Output> = FieldProps<Values, Output> & {
   minimumDate?: string;
@@ -31,13 +32,13 @@ export function DateField<Values extends FieldValues, Output = Values>({
 }: DateFieldProps<Values, Output>): ReactElement {
   const { t } = useTranslation();
   const { DateTimePicker } = useDevice();
-  const { field, fieldState } = useController({ control, name });
+  const { field, fieldState, frameRef } = useScrollingController({ control, name });
   // Set once on opening: a new `Date` on each render would reset the user's selection.
   const [pickerDate, setPickerDate] = useState<Date | null>(null);
   const value: string = field.value ?? '';
 
   return (
-    <FieldFrame {...frame} error={fieldState.error?.message}>
+    <FieldFrame ref={frameRef} {...frame} error={fieldState.error?.message}>
       <PickerButton
         label={frame.label}
         text={value ? formatValue(value) : undefined}

@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,6 +8,7 @@ import { Text } from '../ui/Text';
 import { FieldError } from './FieldError';
 
 type FieldFrameProps = PropsWithChildren<{
+  ref?: Ref<View>;
   label: string;
   hint?: string;
   error?: string;
@@ -16,6 +17,7 @@ type FieldFrameProps = PropsWithChildren<{
 
 /** The label above a control, and its error or hint below. */
 export function FieldFrame({
+  ref,
   label,
   hint,
   error,
@@ -24,7 +26,7 @@ export function FieldFrame({
 }: FieldFrameProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <View style={styles.field}>
+    <View ref={ref} style={styles.field}>
       <View style={styles.labelRow}>
         <Text variant="smallStrong" style={styles.label}>
           {label}

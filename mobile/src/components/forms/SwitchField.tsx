@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { MIN_TARGET_SIZE, spacing } from '../../constants/theme';
+import { spacing } from '../../constants/theme';
 import { Switch } from '../ui/Switch';
 import { Text } from '../ui/Text';
 
@@ -18,7 +18,7 @@ export function SwitchField<Values extends FieldValues, Output = Values>({
   const { field, fieldState } = useController({ control, name });
   return (
     <View style={styles.field}>
-      <View style={styles.row}>
+      <Switch label={label} value={Boolean(field.value)} onChange={field.onChange}>
         <View style={styles.texts}>
           <Text variant="bodyStrong">{label}</Text>
           {hint ? (
@@ -27,8 +27,7 @@ export function SwitchField<Values extends FieldValues, Output = Values>({
             </Text>
           ) : null}
         </View>
-        <Switch label={label} value={Boolean(field.value)} onChange={field.onChange} />
-      </View>
+      </Switch>
       <FieldError message={fieldState.error?.message} />
     </View>
   );
@@ -36,6 +35,5 @@ export function SwitchField<Values extends FieldValues, Output = Values>({
 
 const styles = StyleSheet.create({
   field: { gap: spacing.xs },
-  row: { minHeight: MIN_TARGET_SIZE, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  texts: { flex: 1 },
+  texts: { paddingRight: spacing.md },
 });

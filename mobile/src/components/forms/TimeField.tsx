@@ -1,6 +1,6 @@
 import Clock from 'lucide-react-native/icons/clock';
 import { useState, type ReactElement } from 'react';
-import { useController, type FieldValues } from 'react-hook-form';
+import { type FieldValues } from 'react-hook-form';
 
 import { useDevice } from '../../context/DeviceContext';
 import { toLocalDate, toPlainTime } from '../../utils/plainDates';
@@ -8,6 +8,7 @@ import { toLocalDate, toPlainTime } from '../../utils/plainDates';
 import { FieldFrame } from './FieldFrame';
 import { PickerButton } from './PickerButton';
 import type { FieldProps } from './fieldProps';
+import { useScrollingController } from './useScrollingController';
 
 /** A date without a daylight saving change, so that the picker can represent every time. */
 const REFERENCE_DATE = '2025-01-15';
@@ -25,12 +26,12 @@ export function TimeField<Values extends FieldValues, Output = Values>({
   ...frame
 }: TimeFieldProps<Values, Output>): ReactElement {
   const { DateTimePicker } = useDevice();
-  const { field, fieldState } = useController({ control, name });
+  const { field, fieldState, frameRef } = useScrollingController({ control, name });
   const [pickerDate, setPickerDate] = useState<Date | null>(null);
   const value: string = field.value ?? '';
 
   return (
-    <FieldFrame {...frame} error={fieldState.error?.message}>
+    <FieldFrame ref={frameRef} {...frame} error={fieldState.error?.message}>
       <PickerButton
         label={frame.label}
         text={value || undefined}

@@ -16,3 +16,4 @@ export { SwitchField } from './SwitchField';
 export { TextField } from './TextField';
 export { TimeField } from './TimeField';
 export { useDiscardGuard } from './useDiscardGuard';
+export { useScrollingController } from './useScrollingController';

@@ -10,7 +10,7 @@ import { createStyles, useTheme } from '../../context/ThemeContext';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
-import { getMarkerFrame } from './markerFrame';
+import { getMarkerFrame, TIP_BUBBLE_HEIGHT, TIP_TAIL_HEIGHT } from './markerFrame';
 import type { MapMarker } from './types';
 import { useMapColors } from './useMapColors';
 
@@ -21,8 +21,14 @@ const BADGES = {
   pin: { icon: MapPin, tone: 'primary' },
 } as const;
 
+type MarkerViewProps = {
+  marker: MapMarker;
+  /** Draws a tip's tail above its bubble. */
+  isFlipped?: boolean;
+};
+
 /** Draws a marker at the size of its frame, for both the native and the schematic map. */
-export function MarkerView({ marker }: { marker: MapMarker }): ReactElement {
+export function MarkerView({ marker, isFlipped = false }: MarkerViewProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const mapColors = useMapColors();
@@ -32,7 +38,7 @@ export function MarkerView({ marker }: { marker: MapMarker }): ReactElement {
     case 'tip': {
       const color = marker.isSelected ? colors.primary.solid : mapColors.bubble;
       return (
-        <View style={[styles.pointingFrame, { width, height }]}>
+        <View style={[styles.pointingFrame, isFlipped && styles.flippedFrame, { width, height }]}>
           <View style={[styles.bubble, { backgroundColor: color }]}>
             <Text
               weight="bold"
@@ -44,7 +50,7 @@ export function MarkerView({ marker }: { marker: MapMarker }): ReactElement {
               {marker.label}
             </Text>
           </View>
-          <View style={[styles.tail, { borderTopColor: color }]} />
+          <View style={[styles.tail, isFlipped && styles.flippedTail, { borderTopColor: color }]} />
         </View>
       );
     }
@@ -78,16 +84,23 @@ const useStyles = createStyles(({ colors, radius }) => {
   return {
     frame: centered,
     pointingFrame: { alignItems: 'center', justifyContent: 'flex-end' },
-    bubble: { ...circle, alignSelf: 'stretch', height: 28, boxShadow: MARKER_SHADOW },
+    flippedFrame: { flexDirection: 'column-reverse' },
+    bubble: {
+      ...circle,
+      alignSelf: 'stretch',
+      height: TIP_BUBBLE_HEIGHT,
+      boxShadow: MARKER_SHADOW,
+    },
     tipLabel: { fontSize: 13, lineHeight: 16 },
     tail: {
       marginTop: -1,
-      borderTopWidth: 7,
+      borderTopWidth: TIP_TAIL_HEIGHT + 1,
       borderLeftWidth: 5,
       borderRightWidth: 5,
       borderLeftColor: 'transparent',
       borderRightColor: 'transparent',
     },
+    flippedTail: { marginTop: 0, marginBottom: -1, transform: [{ rotate: '180deg' }] },
     halo: { ...circle, width: 36, height: 36 },
     dot: {
       ...circle,

@@ -14,13 +14,14 @@ type SchematicMarkerProps = PlacedMarker & { onPress?: (markerId: string) => voi
 export function SchematicMarker({
   marker,
   box,
-  isCollapsed,
+  variant,
   onPress,
 }: SchematicMarkerProps): ReactElement {
   const styles = useStyles();
-  if (isCollapsed) {
+  if (variant === 'dot') {
     return <View style={[styles.marker, styles.inert, styles.dot, box]} />;
   }
+  const markerView = <MarkerView marker={marker} isFlipped={variant === 'flipped'} />;
   const style = [styles.marker, box, { zIndex: getMarkerZIndex(marker) }];
   if (marker.kind === 'tip' && onPress) {
     return (
@@ -29,7 +30,7 @@ export function SchematicMarker({
         onPress={() => onPress(marker.id)}
         style={style}
       >
-        <MarkerView marker={marker} />
+        {markerView}
       </PressableScale>
     );
   }
@@ -41,7 +42,7 @@ export function SchematicMarker({
       aria-label={marker.accessibilityLabel}
       style={[style, styles.inert]}
     >
-      <MarkerView marker={marker} />
+      {markerView}
     </View>
   );
 }

@@ -9,7 +9,8 @@ const MIN_FOCUS_SPAN_KM = 3;
 const FRANCE: Bounds = { south: 42.3, west: -4.8, north: 51.1, east: 8.3 };
 /** Room for a marker at the edge of the focus, and for what rises above or floats beside it. */
 const MARKER_PADDING = 30;
-const TALL_MARKER_PADDING = 52;
+const TALL_MARKER_PADDING = 46;
+const FLIPPED_TIP_PADDING = 38;
 const SIDE_PADDING = 48;
 const CONTROLS_PADDING = 84;
 
@@ -52,7 +53,7 @@ export function getFocusPadding({ markers, insets = {}, isInteractive }: MapView
   return {
     top: (hasTallMarker ? TALL_MARKER_PADDING : MARKER_PADDING) + (insets.top ?? 0),
     right: (isInteractive ? CONTROLS_PADDING : SIDE_PADDING) + (insets.right ?? 0),
-    bottom: MARKER_PADDING + (insets.bottom ?? 0),
+    bottom: (hasTallMarker ? FLIPPED_TIP_PADDING : MARKER_PADDING) + (insets.bottom ?? 0),
     left: SIDE_PADDING + (insets.left ?? 0),
   };
 }

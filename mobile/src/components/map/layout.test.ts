@@ -1,5 +1,5 @@
 import { fitCamera } from './camera';
-import { areColliding, placeLabels, placeMarkers } from './layout';
+import { areColliding, getVisibleBox, placeLabels, placeMarkers } from './layout';
 import type { MapMarker } from './types';
 
 const VIEWPORT = { left: 0, top: 0, width: 400, height: 300 };
@@ -35,9 +35,32 @@ test('placeLabels omits a label when obstacles leave no room', () => {
   expect(placeLabels([buildTown('Nantes')], camera, VIEWPORT, [VIEWPORT])).toEqual([]);
 });
 
-test('placeMarkers collapses the unselected tip when two tips collide', () => {
+test('placeMarkers flips the unselected tip when two tips collide', () => {
   const placed = placeMarkers([buildTip('first'), buildTip('selected', true)], camera);
 
-  const collapsedIds = placed.filter((item) => item.isCollapsed).map((item) => item.marker.id);
-  expect(collapsedIds).toEqual(['first']);
+  expect(placed.map(({ marker, variant }) => [marker.id, variant])).toEqual([
+    ['selected', 'full'],
+    ['first', 'flipped'],
+  ]);
+});
+
+test('placeMarkers draws a dot when neither side has room for the bubble', () => {
+  const placed = placeMarkers(
+    ['first', 'second', 'third'].map((id) => buildTip(id)),
+    camera,
+  );
+
+  expect(placed.at(-1)).toMatchObject({ marker: { id: 'third' }, variant: 'dot' });
+});
+
+describe.each(['currentPosition', 'routeEnd'] as const)('placeMarkers beside a %s', (kind) => {
+  test.each([-0.01, 0, 0.003, 0.015])('leaves it uncovered at %f degrees from a tip', (offset) => {
+    const marker = { id: kind, kind, position: { ...position, lat: position.lat + offset } };
+
+    const [markerBox, tipBox] = placeMarkers([marker, buildTip('tip', true)], camera).map(
+      getVisibleBox,
+    );
+
+    expect(areColliding(markerBox!, tipBox!, 0)).toBe(false);
+  });
 });

@@ -2,18 +2,26 @@ import type { MapTown } from '../../hooks/queries/towns';
 
 import { projectPosition, type Camera, type Point } from './camera';
 import { CITY_POPULATION } from './land';
-import { getMarkerFrame, getMarkerZIndex } from './markerFrame';
+import { getMarkerFrame, getMarkerZIndex, TIP_BUBBLE_HEIGHT, TIP_TAIL_HEIGHT } from './markerFrame';
 import type { MapMarker } from './types';
 
 export type Box = { left: number; top: number; width: number; height: number };
 
-/** A collapsed marker is drawn as a dot, because a tip bubble already covers its box. */
-export type PlacedMarker = { marker: MapMarker; box: Box; isCollapsed: boolean };
+/** A tip is 'flipped' below its position, or else a 'dot', when its bubble would cover a marker. */
+export type PlacedMarker = { marker: MapMarker; box: Box; variant: 'full' | 'flipped' | 'dot' };
 export type PlacedLabel = { key: string; text: string; fontSize: number; box: Box };
 
 const DOT_SIZE = 12;
-/** The transparent top and the tail of a tip's frame may overlap another tip. */
-const TIP_OVERLAP_TOLERANCE = 5;
+/** The visible diameters of a position's dot, without its halo, and of a marker with an icon. */
+const POSITION_DOT_SIZE = 20;
+const ICON_MARKER_SIZE = 34;
+/** In order of preference. An offset clears a marker that has the same position as the tip. */
+const TIP_PLACEMENTS = [
+  { variant: 'full', offset: 0 },
+  { variant: 'flipped', offset: 0 },
+  { variant: 'full', offset: 12 },
+  { variant: 'flipped', offset: 12 },
+] as const;
 const LABEL_SPACING = 18;
 const LABEL_CHARACTER_WIDTH_EM = 0.58;
 /** A longer label beside its town would seem to name a neighbour. */
@@ -23,22 +31,54 @@ const MAX_LABEL_CANDIDATE_COUNT = 24;
 const LINE_SAMPLE_STEP = 8;
 const MAX_LINE_SAMPLE_COUNT = 80;
 
-/** Positions the markers. Of two colliding tips, the selected or else the first one stays. */
+/** Positions the markers so that no tip covers another marker. The selected tip is placed first. */
 export function placeMarkers(markers: MapMarker[], camera: Camera): PlacedMarker[] {
-  const tipBoxes: Box[] = [];
-  const topFirst = [...markers].sort((a, b) => getMarkerZIndex(b) - getMarkerZIndex(a));
-  return topFirst.map((marker) => {
-    const point = projectPosition(camera, marker.position);
-    const { width, height, anchorY } = getMarkerFrame(marker);
-    const box = { left: point.x - width / 2, top: point.y - height * anchorY, width, height };
-    if (marker.kind === 'tip') {
-      if (tipBoxes.some((other) => areColliding(box, other, -TIP_OVERLAP_TOLERANCE))) {
-        return { marker, box: centerBox(point, DOT_SIZE, DOT_SIZE), isCollapsed: true };
-      }
-      tipBoxes.push(box);
-    }
-    return { marker, box, isCollapsed: false };
-  });
+  const placedMarkers = markers
+    .filter(({ kind }) => kind !== 'tip')
+    .map((marker) => placeMarker(marker, camera, TIP_PLACEMENTS[0]));
+  const tips = markers
+    .filter((marker) => marker.kind === 'tip')
+    .sort((a, b) => getMarkerZIndex(b) - getMarkerZIndex(a));
+  const isFree = (candidate: PlacedMarker) =>
+    !placedMarkers.some((other) => areColliding(getVisibleBox(candidate), getVisibleBox(other), 0));
+
+  const collapsedTips: MapMarker[] = [];
+  for (const tip of tips) {
+    const candidates = TIP_PLACEMENTS.map((placement) => placeMarker(tip, camera, placement));
+    const placedTip = candidates.find(isFree) ?? (tip.isSelected ? candidates[0] : undefined);
+    if (placedTip) placedMarkers.push(placedTip);
+    else collapsedTips.push(tip);
+  }
+  for (const marker of collapsedTips) {
+    const box = centerBox(projectPosition(camera, marker.position), DOT_SIZE, DOT_SIZE);
+    const dot: PlacedMarker = { marker, box, variant: 'dot' };
+    if (isFree(dot)) placedMarkers.push(dot);
+  }
+  return placedMarkers;
+}
+
+function placeMarker(
+  marker: MapMarker,
+  camera: Camera,
+  { variant, offset }: (typeof TIP_PLACEMENTS)[number],
+): PlacedMarker {
+  const { x, y } = projectPosition(camera, marker.position);
+  const { width, height, anchorY } = getMarkerFrame(marker);
+  const top = variant === 'flipped' ? y + offset : y - height * anchorY - offset;
+  return { marker, variant, box: { left: x - width / 2, top, width, height } };
+}
+
+/** Returns the part of the box that must stay uncovered: no halo, tail or touch margin. */
+export function getVisibleBox({ marker, box, variant }: PlacedMarker): Box {
+  if (variant === 'dot') return box;
+  if (marker.kind === 'tip') {
+    const topMargin =
+      variant === 'flipped' ? TIP_TAIL_HEIGHT : box.height - TIP_TAIL_HEIGHT - TIP_BUBBLE_HEIGHT;
+    return { ...box, top: box.top + topMargin, height: TIP_BUBBLE_HEIGHT };
+  }
+  const isPositionDot = marker.kind === 'currentPosition' || marker.kind === 'routeStart';
+  const size = isPositionDot ? POSITION_DOT_SIZE : ICON_MARKER_SIZE;
+  return centerBox({ x: box.left + box.width / 2, y: box.top + box.height / 2 }, size, size);
 }
 
 /** Labels the largest towns of `viewport`, each at the first free spot around its centre. */

@@ -5,6 +5,8 @@ import type { MapMarker } from './types';
 /** A marker's size, and the fraction of its height at which its position lies. */
 export type MarkerFrame = { width: number; height: number; anchorY: number };
 
+export const TIP_BUBBLE_HEIGHT = 28;
+export const TIP_TAIL_HEIGHT = 6;
 const TIP_CHARACTER_WIDTH = 8;
 const TIP_PADDING = 20;
 
@@ -19,15 +21,15 @@ export function getMarkerFrame(marker: MapMarker): MarkerFrame {
   return { width: 40, height: 40, anchorY: 0.5 };
 }
 
-/** Returns the stacking order: tips cover other markers, and the selected tip covers all. */
+/** Returns the stacking order: the selected tip, then the position and the stops, then other tips. */
 export function getMarkerZIndex(marker: MapMarker): number {
   switch (marker.kind) {
     case 'tip':
-      return marker.isSelected ? 4 : 3;
+      return marker.isSelected ? 4 : 1;
     case 'currentPosition':
     case 'routeStart':
-      return 1;
-    default:
       return 2;
+    default:
+      return 3;
   }
 }

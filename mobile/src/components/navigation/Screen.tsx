@@ -1,9 +1,10 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { use, useState, type ReactElement, type ReactNode } from 'react';
+import { type ReactElement, type ReactNode, use, useCallback, useRef, useState } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
   KeyboardStickyView,
 } from 'react-native-keyboard-controller';
 
@@ -11,11 +12,13 @@ import { spacing } from '../../constants/theme';
 import { createStyles } from '../../context/ThemeContext';
 import { FLOATING_BUTTON_SIZE } from '../ui/FloatingButton';
 
+import { ScrollToViewContext } from './ScrollToViewContext';
 import { useBottomInset } from './useBottomInset';
 import { useRefreshControl } from './useRefreshControl';
 
 /** The space kept between the focused input and the keyboard, enough for its error message. */
 const FOCUSED_INPUT_MARGIN = 48;
+const SCROLL_TARGET_MARGIN = 64;
 
 type ScreenProps = {
   header?: ReactNode;
@@ -47,6 +50,14 @@ export function Screen({
   const tabBarHeight = use(BottomTabBarHeightContext) ?? 0;
   const refreshControl = useRefreshControl(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const contentRef = useRef<View>(null);
+  const scrollToView = useCallback((view: View) => {
+    if (!contentRef.current) return;
+    view.measureLayout(contentRef.current, (_left, top) =>
+      scrollViewRef.current?.scrollTo({ y: Math.max(top - SCROLL_TARGET_MARGIN, 0) }),
+    );
+  }, []);
 
   const bodyInset = footer ? 0 : bottomInset;
   const floatingButtonSpace = floatingButton ? FLOATING_BUTTON_SIZE + spacing.lg : 0;
@@ -90,17 +101,23 @@ export function Screen({
       {banner}
       <View style={styles.body}>
         <KeyboardAwareScrollView
+          ref={scrollViewRef}
           bottomOffset={(footer ? footerHeight - bottomInset : 0) + FOCUSED_INPUT_MARGIN}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="interactive"
           refreshControl={refreshControl}
-          contentContainerStyle={[
-            styles.content,
-            { paddingBottom: bodyInset + floatingButtonSpace + spacing.lg },
-            contentStyle,
-          ]}
+          contentContainerStyle={styles.scrollContent}
         >
-          {children}
+          <View
+            ref={contentRef}
+            style={[
+              styles.content,
+              { paddingBottom: bodyInset + floatingButtonSpace + spacing.lg },
+              contentStyle,
+            ]}
+          >
+            <ScrollToViewContext value={scrollToView}>{children}</ScrollToViewContext>
+          </View>
         </KeyboardAwareScrollView>
         {floatingView}
       </View>
@@ -114,6 +131,7 @@ export function Screen({
 const useStyles = createStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   body: { flex: 1 },
+  scrollContent: { flexGrow: 1 },
   content: { flexGrow: 1, gap: spacing.md, padding: spacing.lg },
   floatingButton: { position: 'absolute', right: spacing.xl },
   footer: {

@@ -3,7 +3,7 @@ import {
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import { use, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { iconSizes, spacing } from '../../constants/theme';
 import { createStyles, useTheme } from '../../context/ThemeContext';
@@ -13,6 +13,8 @@ import { Text } from '../ui/Text';
 
 /** Five labels share the screen's width, so they scale less than other text. */
 const MAX_LABEL_FONT_SCALE = 1.1;
+/** The top of the home bar's inset is empty, but Android's navigation buttons fill theirs. */
+const INSET_OVERLAP = Platform.OS === 'android' ? 0 : spacing.sm;
 
 /** The `tabBar` of a tab navigator. Reads the `title`, `tabBarIcon` and `tabBarBadge` options. */
 export function TabBar({
@@ -29,7 +31,7 @@ export function TabBar({
     <View
       role="tablist"
       onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
-      style={[styles.bar, { paddingBottom: Math.max(insets.bottom - spacing.sm, spacing.xs) }]}
+      style={[styles.bar, { paddingBottom: Math.max(insets.bottom - INSET_OVERLAP, spacing.xs) }]}
     >
       {state.routes.map((route, index) => {
         const options = descriptors[route.key]?.options ?? {};

@@ -39,7 +39,12 @@ export function TabHeader({ title, actions, children }: TabHeaderProps): ReactEl
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  header: { paddingHorizontal: spacing.lg, paddingBottom: 6, backgroundColor: colors.header },
+  header: {
+    zIndex: 1,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: 6,
+    backgroundColor: colors.header,
+  },
   titleRow: { minHeight: MIN_TARGET_SIZE, flexDirection: 'row', alignItems: 'center' },
   title: { flex: 1 },
   actions: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.sm },

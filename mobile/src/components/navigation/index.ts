@@ -1,3 +1,4 @@
+export { CelebrationScreen } from './CelebrationScreen';
 export { Screen } from './Screen';
 export { StackHeader } from './StackHeader';
 export { TabBar } from './TabBar';

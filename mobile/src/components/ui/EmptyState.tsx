@@ -17,8 +17,8 @@ type EmptyStateAction = {
   disabled?: boolean;
 };
 
-export type EmptyStateProps = {
-  icon: LucideIcon;
+type EmptyStateProps = {
+  icon?: LucideIcon;
   title: string;
   message?: string;
   tone?: Tone;
@@ -41,7 +41,7 @@ export function EmptyState({
 }: EmptyStateProps): ReactElement {
   return (
     <View style={[styles.container, compact ? styles.compact : styles.full]}>
-      <Illustration icon={icon} tone={tone} size={compact ? 96 : 144} />
+      {icon && <Illustration icon={icon} tone={tone} size={compact ? 96 : 144} />}
       <Text
         role="heading"
         variant={compact ? 'cardTitle' : 'section'}

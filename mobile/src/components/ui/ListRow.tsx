@@ -68,7 +68,7 @@ export function ListRow({
           {trailing}
         </View>
       ) : null}
-      {chevron && <Icon icon={ChevronRight} tone="secondary" />}
+      {chevron && !disabled && <Icon icon={ChevronRight} tone="secondary" />}
     </>
   );
 

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
@@ -11,11 +11,18 @@ const MARKER_OFFSET = 5;
 
 type Stop = { title: string; subtitle?: string };
 
-type OriginDestinationProps = { origin: Stop; destination: Stop; style?: StyleProp<ViewStyle> };
+type OriginDestinationProps = {
+  origin: Stop;
+  destination: Stop;
+  /** Shown beside the origin only, so that a long town name keeps the full width. */
+  right?: ReactNode;
+  style?: StyleProp<ViewStyle>;
+};
 
 export function OriginDestination({
   origin,
   destination,
+  right,
   style,
 }: OriginDestinationProps): ReactElement {
   const { colors } = useTheme();
@@ -50,6 +57,7 @@ export function OriginDestination({
           </Svg>
         </View>
         <View style={[styles.texts, styles.originTexts]}>{renderTexts(origin)}</View>
+        {right}
       </View>
       <View style={styles.stop}>
         <View style={[styles.marker, styles.destinationMarker]} />

@@ -1,4 +1,7 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../constants/theme';
 
 import { ListRow, type ListRowProps } from './ListRow';
 import { Switch, type SwitchProps } from './Switch';
@@ -8,9 +11,12 @@ type SwitchRowProps = Pick<ListRowProps, 'title' | 'subtitle' | 'icon' | 'tone'>
 
 export function SwitchRow({ value, onChange, disabled, ...row }: SwitchRowProps): ReactElement {
   return (
-    <ListRow
-      {...row}
-      trailing={<Switch label={row.title} value={value} onChange={onChange} disabled={disabled} />}
-    />
+    <View style={styles.row}>
+      <Switch label={row.title} value={value} onChange={onChange} disabled={disabled}>
+        <ListRow {...row} />
+      </Switch>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ row: { paddingRight: spacing.lg } });

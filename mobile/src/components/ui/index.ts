@@ -43,4 +43,5 @@ export { StepIndicator } from './StepIndicator';
 export { Switch } from './Switch';
 export { SwitchRow } from './SwitchRow';
 export { Text } from './Text';
+export { TimelineItem } from './TimelineItem';
 export type { Option } from './option';

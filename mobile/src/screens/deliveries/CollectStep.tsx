@@ -57,8 +57,8 @@ export function CollectStep({ delivery }: StepProps): ReactElement {
         />
       ) : null}
       <PickupPass delivery={delivery} />
-      {delivery.retailerNotes ? <Notice message={delivery.retailerNotes} /> : null}
       <StoreCard delivery={delivery} />
+      {delivery.retailerNotes ? <Notice message={delivery.retailerNotes} /> : null}
       {!delivery.booking.storeClosedReportedAt && (
         <Button
           compact

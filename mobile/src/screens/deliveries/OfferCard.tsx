@@ -29,7 +29,9 @@ export function OfferCard({ delivery, offer, isOnRoute, routeName }: OfferCardPr
         <View>
           <Text variant="hero">{formatMoney(delivery.tipCents)}</Text>
           <Text variant="small" tone="secondary">
-            {t('deliveries.detail.netGain', { amount: formatMoney(offer.netGainCents) })}
+            {offer.netGainCents < delivery.tipCents
+              ? t('deliveries.detail.netGain', { amount: formatMoney(offer.netGainCents) })
+              : t('deliveries.detail.noFuelCost')}
           </Text>
         </View>
         {routeName ? <Pill label={routeName} tone="success" icon={Route} /> : null}

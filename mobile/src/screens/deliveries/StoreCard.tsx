@@ -8,7 +8,7 @@ import { OrderFacts } from '../../components/deliveries/OrderFacts';
 import { IconButton, ListRow, RowGroup } from '../../components/ui';
 import { spacing } from '../../constants/theme';
 import type { Delivery } from '../../hooks/queries/deliveries';
-import { formatAddress } from '../../utils/addresses';
+import { formatTown } from '../../utils/addresses';
 
 import { useContactActions } from './useContactActions';
 
@@ -21,7 +21,7 @@ export function StoreCard({ delivery }: { delivery: Delivery }): ReactElement {
       <ListRow
         icon={Store}
         title={store.name}
-        subtitle={formatAddress(store)}
+        subtitle={`${store.address}\n${formatTown(store)}`}
         trailing={
           <IconButton
             icon={Navigation}

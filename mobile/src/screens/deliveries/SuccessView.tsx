@@ -1,9 +1,9 @@
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Button, Card, FadeInView, Gradient, OriginDestination, Text } from '../../components/ui';
+import { CelebrationScreen } from '../../components/navigation';
+import { Button, Card, FadeInView, OriginDestination, Text } from '../../components/ui';
 import { useAnnouncement } from '../../components/ui/useAnnouncement';
 import { spacing } from '../../constants/theme';
 import { useDevice } from '../../context/DeviceContext';
@@ -22,7 +22,6 @@ export function SuccessView({ delivery }: StepProps): ReactElement {
   const { t } = useTranslation();
   const { haptics } = useDevice();
   const openTab = useOpenTab();
-  const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const { store, booking } = delivery;
 
@@ -36,53 +35,47 @@ export function SuccessView({ delivery }: StepProps): ReactElement {
   }
 
   return (
-    <Gradient
-      style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom + spacing.sm }]}
+    <CelebrationScreen
+      actions={
+        <>
+          <Button
+            variant="onPrimary"
+            label={t('deliveries.success.openWallet')}
+            onPress={() => openTab('Wallet')}
+          />
+          <Button
+            variant="onPrimaryText"
+            label={t('deliveries.detail.findAnother')}
+            onPress={() => openTab('Home')}
+          />
+        </>
+      }
     >
-      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-        <View style={styles.hero}>
-          <SuccessArtwork height={height * ARTWORK_WINDOW_HEIGHT_RATIO} />
-          <Text role="heading" variant="title" tone="onPrimary" align="center">
-            {t('deliveries.success.title')}
-          </Text>
-          <Text variant="display" tone="onPrimary" align="center">
-            {formatSignedMoney(delivery.tipCents)}
-          </Text>
-          <Text tone="onPrimary" align="center">
-            {t('deliveries.success.message')}
-          </Text>
-        </View>
-        <FadeInView offsetY={spacing.xl}>
-          <Card>
-            <OriginDestination
-              origin={{ title: store.name, subtitle: formatStopTime('collectedAt') }}
-              destination={{
-                title: formatTown(delivery),
-                subtitle: formatStopTime('endedAt'),
-              }}
-            />
-          </Card>
-        </FadeInView>
-      </ScrollView>
-      <View style={styles.actions}>
-        <Button
-          variant="onPrimary"
-          label={t('deliveries.success.openWallet')}
-          onPress={() => openTab('Wallet')}
-        />
-        <Button
-          variant="onPrimaryText"
-          label={t('deliveries.detail.findAnother')}
-          onPress={() => openTab('Home')}
-        />
+      <View style={styles.hero}>
+        <SuccessArtwork height={height * ARTWORK_WINDOW_HEIGHT_RATIO} />
+        <Text role="heading" variant="title" tone="onPrimary" align="center">
+          {t('deliveries.success.title')}
+        </Text>
+        <Text variant="display" tone="onPrimary" align="center">
+          {formatSignedMoney(delivery.tipCents)}
+        </Text>
+        <Text tone="onPrimary" align="center">
+          {t('deliveries.success.message')}
+        </Text>
       </View>
-    </Gradient>
+      <FadeInView offsetY={spacing.xl}>
+        <Card>
+          <OriginDestination
+            origin={{ title: store.name, subtitle: formatStopTime('collectedAt') }}
+            destination={{
+              title: formatTown(delivery),
+              subtitle: formatStopTime('endedAt'),
+            }}
+          />
+        </Card>
+      </FadeInView>
+    </CelebrationScreen>
   );
 }
 
-const styles = StyleSheet.create({
-  screen: { flex: 1 },
-  content: { flexGrow: 1, justifyContent: 'center', gap: spacing.xl, padding: spacing.lg },
-  hero: { alignItems: 'center', gap: spacing.xs },
-  actions: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
-});
+const styles = StyleSheet.create({ hero: { alignItems: 'center', gap: spacing.xs } });

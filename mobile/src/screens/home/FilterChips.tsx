@@ -71,7 +71,7 @@ export function FilterChips({
         <Chip
           onHeader
           icon={Clock}
-          label={t(`home.time.${time}`)}
+          label={t(time === 'any' ? 'home.time.chip' : `home.time.${time}`)}
           selected={time !== 'any'}
           onPress={() => setOpenSheet('time')}
         />

@@ -207,18 +207,51 @@ describe('the list', () => {
     expect(screen.getByText(/^Offline/)).toBeOnTheScreen();
     expect(screen.getByText('Bellevue')).toBeOnTheScreen();
   });
+});
+
+describe('a list of 500 deliveries', () => {
+  const offers = Array.from({ length: 500 }, (_, index) => buildOffer(`Store ${index}`, 600));
+
+  /** Each render of a card formats its window once, so the spy counts the renders. */
+  async function renderList() {
+    mockApi.onGet('/deliveries').reply(200, buildPage(offers));
+    const { queryClient } = renderScreen(HomeScreen);
+    await screen.findByText('Store 2');
+    return { queryClient, cardRenderSpy: jest.spyOn(dates, 'formatWindow').mockClear() };
+  }
+
+  function listMountedStores(): string[] {
+    return screen.getAllByText(/^Store \d+$/).map(({ props }) => props.children);
+  }
 
   test('re-renders only the row that a refetch changes', async () => {
-    const { queryClient } = renderScreen(HomeScreen);
-    await screen.findByText('Bellevue');
-    // Each render of a card formats its window once.
-    const formatWindow = jest.spyOn(dates, 'formatWindow');
-    mockApi.onGet('/deliveries').reply(200, buildPage([BELLEVUE, buildOffer('Halles', 900)]));
+    const { queryClient, cardRenderSpy } = await renderList();
+    const [first, , ...others] = offers;
+    mockApi
+      .onGet('/deliveries')
+      .reply(200, buildPage([first, buildOffer('Store 1', 500), ...others]));
 
     await act(() => queryClient.invalidateQueries({ queryKey: ['deliveries'] }));
 
-    await screen.findByText('€9.00');
-    expect(formatWindow).toHaveBeenCalledTimes(1);
+    await screen.findByText('€5.00');
+    expect(cardRenderSpy).toHaveBeenCalledTimes(1);
+  });
+
+  test('renders only the rows that a scroll reveals', async () => {
+    const { cardRenderSpy } = await renderList();
+    const previousStores = listMountedStores();
+
+    fireEvent.scroll(screen.getByText('Store 0'), {
+      nativeEvent: {
+        contentOffset: { x: 0, y: 800 },
+        contentSize: { width: 400, height: 50_000 },
+        layoutMeasurement: { width: 400, height: 900 },
+      },
+    });
+
+    await waitFor(() => expect(listMountedStores()).not.toEqual(previousStores));
+    const revealedStores = listMountedStores().filter((name) => !previousStores.includes(name));
+    expect(cardRenderSpy).toHaveBeenCalledTimes(revealedStores.length);
   });
 });
 
@@ -229,7 +262,7 @@ test('a suspended user sees the reason', async () => {
   expect(screen.getByText(/Reason: Missed pickups\./)).toBeOnTheScreen();
 });
 
-test('the shortcut opens the delivery in progress', async () => {
+test('the banner opens the delivery in progress', async () => {
   const collected = { ...buildOffer('Fleurs', 600), status: 'collected' };
   mockApi.onGet('/deliveries/mine').reply(200, buildPage([collected]));
   const { getCurrentRoute } = renderScreen(HomeScreen);
@@ -240,5 +273,17 @@ test('the shortcut opens the delivery in progress', async () => {
   expect(getCurrentRoute()).toEqual({
     name: 'ActiveDelivery',
     params: { deliveryId: collected.id },
+  });
+});
+
+test('the banner opens My deliveries when several are in progress', async () => {
+  mockApi.onGet('/deliveries/mine').reply(200, buildPage([BELLEVUE, HALLES]));
+  const { getCurrentRoute } = renderScreen(HomeScreen);
+
+  await pressButton('2 deliveries in progress');
+
+  expect(getCurrentRoute().params).toEqual({
+    screen: 'Deliveries',
+    params: { tab: 'in_progress' },
   });
 });

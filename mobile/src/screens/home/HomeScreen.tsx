@@ -12,10 +12,11 @@ import { DEFAULT_FILTERS, useDeliverySearch, type SearchScope } from '../../hook
 import type { DelivererTabParamList } from '../../navigation/types';
 
 import { FilterChips } from './FilterChips';
-import { HomeNotices } from './HomeNotices';
+import { InProgressBanner } from './InProgressBanner';
 import { OriginModal } from './OriginModal';
 import { OriginPicker } from './OriginPicker';
 import { SearchResults } from './SearchResults';
+import { SuspensionNotice } from './SuspensionNotice';
 import { useSearchOrigin } from './useSearchOrigin';
 
 export function HomeScreen({
@@ -41,7 +42,12 @@ export function HomeScreen({
   return (
     <Screen
       scroll={!hasMap}
-      banner={<OfflineBanner updatedAt={search.dataUpdatedAt} />}
+      banner={
+        <>
+          <OfflineBanner updatedAt={search.dataUpdatedAt} />
+          <InProgressBanner />
+        </>
+      }
       header={
         <TabHeader title={t('home.greeting', { firstName })} actions={<HeaderActions />}>
           <FilterChips
@@ -56,7 +62,7 @@ export function HomeScreen({
         </TabHeader>
       }
     >
-      {!hasMap && <HomeNotices />}
+      {!hasMap && <SuspensionNotice />}
       {needsOrigin && <OriginPicker control={originControl} />}
       {!needsOrigin && loadingError && (
         <QueryError error={loadingError} onRetry={() => void search.refetch()} />

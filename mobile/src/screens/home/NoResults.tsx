@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/ui';
 
 type NoResultsProps = {
+  isIllustrated: boolean;
   isOnRoute: boolean;
   isFilteredByTime: boolean;
   onClearTime: () => void;
@@ -13,6 +14,7 @@ type NoResultsProps = {
 };
 
 export function NoResults({
+  isIllustrated,
   isOnRoute,
   isFilteredByTime,
   onClearTime,
@@ -28,7 +30,7 @@ export function NoResults({
   return (
     <EmptyState
       compact
-      icon={PackageSearch}
+      icon={isIllustrated ? PackageSearch : undefined}
       title={t(`home.empty.${cause}.title`)}
       message={t(`home.empty.${cause}.message`)}
       action={{ label: t(`home.empty.${cause}.action`), onPress: actions[cause] }}

@@ -10,7 +10,7 @@ import { useRefreshControl } from '../../components/navigation';
 import { spacing } from '../../constants/theme';
 import type { DeliveryOffer, DeliverySearch, SearchScope } from '../../hooks/queries/search';
 
-import { HomeNotices } from './HomeNotices';
+import { SuspensionNotice } from './SuspensionNotice';
 import { findBestGainId } from './offers';
 
 type OfferListProps = {
@@ -53,7 +53,7 @@ export function OfferList({ search, scope, deliveries, empty }: OfferListProps):
         />
       )}
       empty={empty}
-      ListHeaderComponent={HomeNotices}
+      ListHeaderComponent={SuspensionNotice}
       renderScrollComponent={SheetScrollView}
       refreshControl={refreshControl}
       // On Android the sheet's scroll view builds its own refresh control from these props.

@@ -17,6 +17,7 @@ import { OfferMap } from './OfferMap';
 import { SheetBackground } from './SheetBackground';
 import { SheetHeader } from './SheetHeader';
 import { moveStoreFirst } from './offers';
+import { useAndroidBack } from './useAndroidBack';
 
 type SearchResultsProps = {
   search: DeliverySearch;
@@ -30,8 +31,9 @@ type SearchResultsProps = {
 const COLLAPSED_HEIGHT = 64;
 const DEFAULT_HEIGHT_RATIO = 0.64;
 const MIN_DEFAULT_HEIGHT = 200;
-/** Keeps the empty state's button in view on a small phone. */
-const EMPTY_STATE_HEIGHT = 360;
+/** The sheet's heights that show the empty state's button, with and without its illustration. */
+const EMPTY_STATE_HEIGHTS = { illustrated: 360, plain: 260 };
+const MIN_MAP_HEIGHT = 130;
 const SNAP_INDEX = { collapsed: 0, default: 1, expanded: 2 };
 
 /** The map, under a sheet that lists the same deliveries. */
@@ -61,11 +63,17 @@ export function SearchResults({
   const title = search.data?.results.length
     ? t(`home.count.${scopeKind}`, getResultCount(search.data))
     : t(`home.heading.${scopeKind}`);
+  const hasRoomForIllustration = height >= EMPTY_STATE_HEIGHTS.illustrated + MIN_MAP_HEIGHT;
+  const emptyStateHeight = EMPTY_STATE_HEIGHTS[hasRoomForIllustration ? 'illustrated' : 'plain'];
   const defaultHeight = Math.max(
     height * DEFAULT_HEIGHT_RATIO,
-    results?.length === 0 ? EMPTY_STATE_HEIGHT : MIN_DEFAULT_HEIGHT,
+    results?.length === 0 ? emptyStateHeight : MIN_DEFAULT_HEIGHT,
   );
   const snapPoints = useMemo(() => [COLLAPSED_HEIGHT, defaultHeight, '100%'], [defaultHeight]);
+
+  useAndroidBack(snapIndex === SNAP_INDEX.expanded, () =>
+    sheetRef.current?.snapToIndex(SNAP_INDEX.default),
+  );
 
   return (
     <View
@@ -115,6 +123,7 @@ export function SearchResults({
           deliveries={deliveries}
           empty={
             <NoResults
+              isIllustrated={hasRoomForIllustration}
               isOnRoute={scopeKind === 'route'}
               isFilteredByTime={filters.time !== 'any'}
               onClearTime={() => onFiltersChange({ ...filters, time: 'any' })}

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Button, Gradient, Text } from '../../components/ui';
+import { CelebrationScreen } from '../../components/navigation';
+import { Button, Text } from '../../components/ui';
 import { spacing } from '../../constants/theme';
 import { useDevice } from '../../context/DeviceContext';
 import { type Badge, useMarkBadgesCelebrated } from '../../hooks/queries/rewards';
@@ -20,7 +20,6 @@ const ARTWORK_WINDOW_HEIGHT_RATIO = 0.38;
 export function BadgeCelebration({ badge }: { badge: Badge }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const { haptics } = useDevice();
   const { cardRef, shareImage, isSharing } = useImageShare();
@@ -36,13 +35,25 @@ export function BadgeCelebration({ badge }: { badge: Badge }): ReactElement {
   return (
     <View style={styles.screen}>
       <BadgeShareCard ref={cardRef} badge={badge} />
-      <Gradient
-        style={[
-          styles.screen,
-          { paddingTop: insets.top, paddingBottom: insets.bottom + spacing.sm },
-        ]}
+      <CelebrationScreen
+        actions={
+          <>
+            <Button
+              variant="onPrimary"
+              icon={Share2}
+              label={t('rewards.share.action')}
+              loading={isSharing}
+              onPress={shareImage}
+            />
+            <Button
+              variant="onPrimaryText"
+              label={t('common.continue')}
+              onPress={() => navigation.goBack()}
+            />
+          </>
+        }
       >
-        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        <View style={styles.hero}>
           <BadgeBurst badge={badge} size={height * ARTWORK_WINDOW_HEIGHT_RATIO} />
           <Text variant="overline" tone="onPrimary" align="center">
             {t('rewards.celebration.title')}
@@ -53,34 +64,13 @@ export function BadgeCelebration({ badge }: { badge: Badge }): ReactElement {
           <Text tone="onPrimary" align="center">
             {t(`rewards.badge.${badge.code}.congratulation`)}
           </Text>
-        </ScrollView>
-        <View style={styles.actions}>
-          <Button
-            variant="onPrimary"
-            icon={Share2}
-            label={t('rewards.share.action')}
-            loading={isSharing}
-            onPress={shareImage}
-          />
-          <Button
-            variant="onPrimaryText"
-            label={t('common.continue')}
-            onPress={() => navigation.goBack()}
-          />
         </View>
-      </Gradient>
+      </CelebrationScreen>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  content: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.sm,
-    padding: spacing.xxl,
-  },
-  actions: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+  hero: { alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.sm },
 });

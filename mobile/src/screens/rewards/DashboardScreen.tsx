@@ -52,7 +52,7 @@ export function DashboardScreen(): ReactElement {
           )
         }
       >
-        <QueryState query={query} skeleton={<TileSkeleton tileHeight={82} />}>
+        <QueryState query={query} skeleton={<TileSkeleton tileHeight={88} />}>
           {(figures) => (
             <>
               {figures.totalEarnedCents > 0 ? (

@@ -35,9 +35,8 @@ export function ReferralsScreen(): ReactElement {
         keyExtractor={(referral) => referral.id}
         ItemSeparatorComponent={null}
         ListHeaderComponent={
-          <View style={styles.header}>
+          <View style={styles.section}>
             <ReferralCodeCard />
-            <ReferralSteps />
             {referrals.length > 0 && <SectionTitle title={t('rewards.referrals.listTitle')} />}
           </View>
         }
@@ -48,17 +47,20 @@ export function ReferralsScreen(): ReactElement {
         )}
         skeleton={<SkeletonList variant="row" count={2} />}
         empty={
-          <EmptyState
-            compact
-            icon={Users}
-            tone="accent"
-            title={t('rewards.referrals.empty.title')}
-            message={t('rewards.referrals.empty.message')}
-          />
+          <View style={styles.section}>
+            <ReferralSteps />
+            <EmptyState
+              compact
+              icon={Users}
+              tone="accent"
+              title={t('rewards.referrals.empty.title')}
+              message={t('rewards.referrals.empty.message')}
+            />
+          </View>
         }
       />
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ header: { gap: spacing.md, paddingBottom: spacing.md } });
+const styles = StyleSheet.create({ section: { gap: spacing.md, paddingBottom: spacing.md } });

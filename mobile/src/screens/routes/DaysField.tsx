@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useController, type Control } from 'react-hook-form';
+import { type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { FieldFrame } from '../../components/forms';
+import { FieldFrame, useScrollingController } from '../../components/forms';
 import { PressableScale } from '../../components/ui';
 import { MIN_TARGET_SIZE, spacing } from '../../constants/theme';
 import { formatWeekday } from '../../utils/plainDates';
@@ -13,7 +13,7 @@ import type { RouteValues } from './routeSchema';
 
 export function DaysField({ control }: { control: Control<RouteValues> }): ReactElement {
   const { t } = useTranslation();
-  const { field, fieldState } = useController({ control, name: 'days' });
+  const { field, fieldState, frameRef } = useScrollingController({ control, name: 'days' });
   const isSelected = (day: number) => field.value.includes(day);
 
   function toggleDay(toggledDay: number) {
@@ -21,7 +21,7 @@ export function DaysField({ control }: { control: Control<RouteValues> }): React
   }
 
   return (
-    <FieldFrame label={t('routes.form.days')} error={fieldState.error?.message}>
+    <FieldFrame ref={frameRef} label={t('routes.form.days')} error={fieldState.error?.message}>
       <View style={styles.days}>
         {WEEKDAYS.map((day) => (
           <PressableScale

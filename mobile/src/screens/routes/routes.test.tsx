@@ -1,7 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildPage, getRequestBodies, getRequests, mockApi, renderScreen } from '../../../test';
 import { buildRoute, mockTownSuggestions } from '../../../test/geography';
+import * as announcement from '../../components/ui/useAnnouncement';
 
 import { RouteFormScreen } from './RouteFormScreen';
 import { RoutesScreen } from './RoutesScreen';
@@ -74,6 +75,44 @@ describe('the route form', () => {
     expect(await screen.findByText('Give this route a name.')).toBeOnTheScreen();
     expect(screen.getByText('Choose your departure time.')).toBeOnTheScreen();
     expect(getRequests('post', '/routes')).toEqual([]);
+  });
+
+  test('hides the town error while it offers the towns of a new postal code', async () => {
+    renderScreen(RouteFormScreen);
+    await pressButton('Save route');
+    await screen.findAllByText('Choose the town.');
+
+    screen
+      .getAllByLabelText('Postal code')
+      .forEach((input) => fireEvent.changeText(input, '44360'));
+
+    await screen.findAllByText('Which town?');
+    expect(screen.queryByText('Choose the town.')).toBeNull();
+  });
+
+  test('re-renders only the field that the user types in', async () => {
+    renderEditForm();
+    const nameInput = await screen.findByLabelText('Route name');
+    // The first change makes the form dirty, which re-renders it for the discard guard.
+    await act(async () => fireEvent.changeText(nameInput, 'W'));
+    await screen.findByText('Pin placed');
+    // Each render of a field renders its error, which calls this hook.
+    const fieldRenderSpy = jest.spyOn(announcement, 'useAnnouncement');
+
+    await act(async () => fireEvent.changeText(nameInput, 'Wo'));
+
+    expect(fieldRenderSpy).toHaveBeenCalledTimes(1);
+  });
+
+  test('turns alerts off when their label is pressed', async () => {
+    mockApi.onPut('/routes/route-1').reply(200, buildRoute());
+    renderEditForm();
+
+    fireEvent.press(await screen.findByText('Alert me about new deliveries'));
+    await pressButton('Save route');
+
+    await screen.findByText('Route saved');
+    expect(getRequestBodies('put', '/routes/route-1')).toMatchObject([{ alertsEnabled: false }]);
   });
 
   test('sends the changed days, and coordinates for the pinned end only', async () => {

@@ -43,7 +43,7 @@ function describeTransaction(transaction: Transaction, t: TFunction): ListRowPro
     case 'withdrawal':
       return {
         icon: Landmark,
-        tone: transaction.status === 'pending' ? 'warning' : 'neutral',
+        tone: transaction.status === 'pending' ? 'primary' : 'neutral',
         title: t('wallet.rows.transfer'),
         subtitle: formatDateTime(createdAt),
       };

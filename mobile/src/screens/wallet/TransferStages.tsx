@@ -7,9 +7,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { IconTile, Text } from '../../components/ui';
+import { IconTile, Text, TimelineItem } from '../../components/ui';
 import type { Tone } from '../../constants/colors';
-import { createStyles } from '../../context/ThemeContext';
 import type { Transaction } from '../../hooks/queries/wallet';
 import { formatDateTime } from '../../utils/dates';
 
@@ -21,7 +20,6 @@ function buildDoneStage(title: string, time: string): Stage {
 
 export function TransferStages({ transaction }: { transaction: Transaction }): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const sentAt = transaction.payout?.sentAt;
   const settledAt = transaction.payout?.settledAt;
 
@@ -58,34 +56,22 @@ export function TransferStages({ transaction }: { transaction: Transaction }): R
     <View role="list">
       {stages.map(({ title, detail, icon, tone }, index) => {
         const isLast = index === stages.length - 1;
+        const connector = tone === 'success' ? 'done' : 'plain';
         return (
-          <View key={title} accessible role="listitem" style={styles.stage}>
-            <View style={styles.track}>
-              <IconTile icon={icon} tone={tone} size={36} round solid={tone === 'primary'} />
-              {!isLast && (
-                <View style={[styles.connector, tone === 'success' && styles.doneConnector]} />
-              )}
-            </View>
-            <View style={[styles.texts, !isLast && styles.spacedTexts]}>
-              <Text variant="bodyStrong" tone={tone === 'neutral' ? 'secondary' : 'default'}>
-                {title}
-              </Text>
-              <Text variant="small" tone="secondary">
-                {detail}
-              </Text>
-            </View>
-          </View>
+          <TimelineItem
+            key={title}
+            marker={<IconTile icon={icon} tone={tone} size={36} round solid={tone === 'primary'} />}
+            connector={isLast ? 'none' : connector}
+          >
+            <Text variant="bodyStrong" tone={tone === 'neutral' ? 'secondary' : 'default'}>
+              {title}
+            </Text>
+            <Text variant="small" tone="secondary">
+              {detail}
+            </Text>
+          </TimelineItem>
         );
       })}
     </View>
   );
 }
-
-const useStyles = createStyles(({ colors, spacing }) => ({
-  stage: { flexDirection: 'row', gap: spacing.md },
-  track: { alignItems: 'center' },
-  connector: { flex: 1, width: 2, marginVertical: 2, backgroundColor: colors.divider },
-  doneConnector: { backgroundColor: colors.success.text },
-  texts: { flex: 1 },
-  spacedTexts: { paddingBottom: spacing.lg },
-}));

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -30,6 +30,8 @@ export function WalletScreen(): ReactElement {
   const navigation = useNavigation();
   const wallet = useWallet();
   const transactions = useTransactions();
+  const results = transactions.data?.results;
+  const rows = useMemo(() => results && groupTransactions(results), [results]);
 
   // Pull to refresh and the retry button reload the balance with the list.
   const refetchWithBalance: typeof transactions.refetch = (options) => {
@@ -59,7 +61,7 @@ export function WalletScreen(): ReactElement {
     >
       <PagedList
         query={{ ...transactions, refetch: refetchWithBalance }}
-        items={transactions.data && groupTransactions(transactions.data.results)}
+        items={rows}
         keyExtractor={(item) => item.transaction.id}
         renderItem={({ item }) => (
           <>

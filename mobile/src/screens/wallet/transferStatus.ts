@@ -9,7 +9,7 @@ import type { Transaction } from '../../hooks/queries/wallet';
 export type TransferStatus = 'failed' | 'paid' | 'pending';
 
 export const TRANSFER_APPEARANCES: Record<TransferStatus, { tone: Tone; icon: LucideIcon }> = {
-  pending: { tone: 'warning', icon: Clock },
+  pending: { tone: 'primary', icon: Clock },
   paid: { tone: 'success', icon: Check },
   failed: { tone: 'error', icon: Undo2 },
 };

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,6 +9,7 @@ import { Notice } from '../../ui/Notice';
 import { FieldFrame } from '../FieldFrame';
 import { Input } from '../Input';
 import { TextField } from '../TextField';
+import { useScrollingController } from '../useScrollingController';
 
 import { PinField } from './PinField';
 import { TownChoices } from './TownChoices';
@@ -43,8 +44,16 @@ export function AddressFields<Values extends FieldValues, Output = Values>({
     field: { ref: registerPostalCode, ...postalCodeField },
     fieldState: postalCodeState,
   } = useController({ control, name: getPath('postalCode') });
-  const { field: townField } = useController({ control, name: getPath('town') });
-  const { field: pinField, fieldState: pinState } = useController({
+  const {
+    field: { ref: registerTown, ...townField },
+    fieldState: townState,
+    formState: { submitCount },
+  } = useController({ control, name: getPath('town') });
+  const {
+    field: pinField,
+    fieldState: pinState,
+    frameRef: pinFrameRef,
+  } = useScrollingController({
     control,
     name: getPath('pin'),
   });
@@ -54,6 +63,11 @@ export function AddressFields<Values extends FieldValues, Output = Values>({
     postalCode,
     town: townField.value,
   });
+
+  // After a new postal code, the town is not reported as missing before the next submission.
+  const [submitCountAtCodeChange, setSubmitCountAtCodeChange] = useState<number>();
+  const isAwaitingTown = townField.value === '' && submitCountAtCodeChange === submitCount;
+  const townError = isAwaitingTown ? undefined : townState.error?.message;
 
   const onlyTownName = isCodeComplete && suggestions.length === 1 ? suggestions[0]?.name : null;
   const fillEmptyTown = useEffectEvent((townName: string) => {
@@ -67,6 +81,7 @@ export function AddressFields<Values extends FieldValues, Output = Values>({
     const digits = text.replace(/\D/g, '').slice(0, POSTAL_CODE_LENGTH);
     if (digits === postalCode) return;
     postalCodeField.onChange(digits);
+    setSubmitCountAtCodeChange(submitCount);
     // The town and the pin belonged to the previous code.
     if (town) townField.onChange('');
     if (pinField.value) pinField.onChange(null);
@@ -113,14 +128,20 @@ export function AddressFields<Values extends FieldValues, Output = Values>({
           </FieldFrame>
         </View>
         <View style={styles.town}>
-          <TextField
-            control={control}
-            name={getPath('town')}
-            label={t('map.address.town')}
-            maxLength={MAX_TOWN_LENGTH}
-            autoCapitalize="words"
-            autoCorrect={false}
-          />
+          <FieldFrame label={t('map.address.town')} error={townError}>
+            <Input
+              ref={registerTown}
+              aria-label={t('map.address.town')}
+              accessibilityHint={townError}
+              value={townField.value}
+              invalid={townError !== undefined}
+              onChangeText={townField.onChange}
+              onBlur={townField.onBlur}
+              maxLength={MAX_TOWN_LENGTH}
+              autoCapitalize="words"
+              autoCorrect={false}
+            />
+          </FieldFrame>
         </View>
       </View>
       {isCodeUnknown && <Notice tone="warning" message={t('map.address.postalCodeUnknown')} />}
@@ -129,6 +150,7 @@ export function AddressFields<Values extends FieldValues, Output = Values>({
       )}
       {(town || pinField.value) && (
         <PinField
+          ref={pinFrameRef}
           townName={townField.value}
           townCenter={town ?? pinField.value}
           isPrompted={town?.needsPin ?? false}

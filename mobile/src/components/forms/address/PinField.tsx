@@ -1,7 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, type Ref, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
@@ -15,6 +15,7 @@ import { FieldError } from '../FieldError';
 import { PinPicker } from './PinPicker';
 
 type PinFieldProps = {
+  ref: Ref<View>;
   townName: string;
   townCenter: Position;
   /** Highlights the field, in a town whose centre is too coarse. */
@@ -25,7 +26,13 @@ type PinFieldProps = {
   onChange: (pin: Position | null) => void;
 };
 
-export function PinField({ isPrompted, error, onChange, ...picker }: PinFieldProps): ReactElement {
+export function PinField({
+  ref,
+  isPrompted,
+  error,
+  onChange,
+  ...picker
+}: PinFieldProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
@@ -38,7 +45,7 @@ export function PinField({ isPrompted, error, onChange, ...picker }: PinFieldPro
     : emptyState;
 
   return (
-    <View style={styles.field}>
+    <View ref={ref} style={styles.field}>
       <PressableScale
         onPress={() => {
           Keyboard.dismiss();
