@@ -33,3 +33,17 @@ test('a deliverer saves a route with a pin and a chosen town', async ({ openApp 
   await app.getButton('Edit Commute').click();
   await expect(app.getByText('Pin placed')).toBeVisible();
 });
+
+test('saving scrolls to the error of a field that has no text input', async ({ openApp }) => {
+  const app = await openApp({ account: await createDeliverer() });
+  await app.getByRole('tab', { name: 'Routes' }).click();
+  await app.getButton('Add a route').click();
+  await app.getByLabel('Postal code').first().fill('44880');
+  await app.getByLabel('Postal code').last().fill('44000');
+  await expect(app.getByLabel('Town', { exact: true }).last()).toHaveValue('Nantes');
+  await app.getByLabel('Route name').fill('Commute');
+
+  await app.getButton('Save route').click();
+
+  await expect(app.getByText('Choose your departure time.')).toBeInViewport();
+});

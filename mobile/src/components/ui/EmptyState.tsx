@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Tone } from '../../constants/colors';
 import { spacing } from '../../constants/theme';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 
 import { Button } from './Button';
 import { Illustration } from './Illustration';
@@ -39,9 +40,16 @@ export function EmptyState({
   compact = false,
   children,
 }: EmptyStateProps): ReactElement {
+  const isDense = useIsShortWindow() || compact;
   return (
-    <View style={[styles.container, compact ? styles.compact : styles.full]}>
-      {icon && <Illustration icon={icon} tone={tone} size={compact ? 96 : 144} />}
+    <View
+      style={[
+        styles.container,
+        !compact && styles.full,
+        isDense ? styles.densePadding : styles.padding,
+      ]}
+    >
+      {icon && <Illustration icon={icon} tone={tone} size={isDense ? 96 : 144} />}
       <Text
         role="heading"
         variant={compact ? 'cardTitle' : 'section'}
@@ -64,8 +72,9 @@ export function EmptyState({
 
 const styles = StyleSheet.create({
   container: { justifyContent: 'center', gap: spacing.sm, paddingHorizontal: spacing.lg },
-  full: { flexGrow: 1, paddingVertical: spacing.xxl },
-  compact: { paddingVertical: spacing.md },
+  full: { flexGrow: 1 },
+  padding: { paddingVertical: spacing.xxl },
+  densePadding: { paddingVertical: spacing.md },
   title: { marginTop: spacing.sm },
   action: { alignSelf: 'center', minWidth: 180, maxWidth: '100%', marginTop: spacing.md },
 });

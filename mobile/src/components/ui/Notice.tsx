@@ -53,7 +53,7 @@ export function Notice({
         </View>
         {action && (
           <PressableScale onPress={() => action.onPress()} style={styles.action}>
-            <Text variant="smallStrong" tone={colorTone}>
+            <Text variant="smallStrong" tone={colorTone} style={styles.actionLabel}>
               {action.label}
             </Text>
           </PressableScale>
@@ -80,6 +80,7 @@ const useStyles = createStyles(({ spacing, radius }) => ({
     gap: spacing.sm,
   },
   texts: { flexGrow: 1, flexShrink: 1, gap: 2 },
+  actionLabel: { textDecorationLine: 'underline' },
   action: {
     minWidth: MIN_TARGET_SIZE,
     minHeight: MIN_TARGET_SIZE,

@@ -8,12 +8,12 @@ import type { ProblemType } from '../../components/deliveries/problemTypes';
 import { Button, Sheet, Text } from '../../components/ui';
 import { useToast } from '../../context/ToastContext';
 import { useReportProblem } from '../../hooks/queries/deliveries';
+import { useContactActions } from '../../hooks/useContactActions';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { getErrorMessage } from '../../services/apiError';
 
 import { ProblemList } from './ProblemList';
 import type { StepProps } from './types';
-import { useContactActions } from './useContactActions';
 
 export function ProblemButton({ delivery }: StepProps): ReactElement {
   const { t } = useTranslation();

@@ -7,11 +7,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { Avatar, Button, Card, Notice, SkeletonList, Text } from '../../components/ui';
 import { spacing } from '../../constants/theme';
+import { useContactActions } from '../../hooks/useContactActions';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import type { Schema } from '../../services/api';
 import { formatTown } from '../../utils/addresses';
-
-import { useContactActions } from './useContactActions';
 
 type RecipientCardProps = {
   /** Null until the details have loaded. */

@@ -8,9 +8,8 @@ import { OrderFacts } from '../../components/deliveries/OrderFacts';
 import { IconButton, ListRow, RowGroup } from '../../components/ui';
 import { spacing } from '../../constants/theme';
 import type { Delivery } from '../../hooks/queries/deliveries';
+import { useContactActions } from '../../hooks/useContactActions';
 import { formatTown } from '../../utils/addresses';
-
-import { useContactActions } from './useContactActions';
 
 export function StoreCard({ delivery }: { delivery: Delivery }): ReactElement {
   const { t } = useTranslation();

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { useDevice } from '../../context/DeviceContext';
-import { useToast } from '../../context/ToastContext';
-import { type Address, formatAddress } from '../../utils/addresses';
-import { formatPhone } from '../../utils/phone';
+import { useDevice } from '../context/DeviceContext';
+import { useToast } from '../context/ToastContext';
+import { type Address, formatAddress } from '../utils/addresses';
+import { formatPhone } from '../utils/phone';
 
 type ContactActions = {
   callPhone: (phone: string) => void;
