@@ -86,3 +86,27 @@ export function buildCollectedDelivery(overrides: Partial<Delivery> = {}): Deliv
     ...overrides,
   });
 }
+
+export function buildOffer(storeName: string, tipCents: number): Schema<'DeliveryOffer'> {
+  return {
+    id: `delivery-${storeName}`,
+    status: 'open',
+    store: {
+      id: `store-${storeName}`,
+      name: storeName,
+      category: 'supermarket',
+      lat: 47.22,
+      lon: -1.56,
+      timeZone: 'Europe/Paris',
+    },
+    postalCode: '44700',
+    town: 'Orvault',
+    windowStart: '2027-03-22T16:30:00Z',
+    windowEnd: '2027-03-22T18:00:00Z',
+    bags: 3,
+    weightClass: 'medium',
+    tipCents,
+    requiresAgeCheck: false,
+    offer: { storeDistanceKm: 1.8, extraKm: 2, extraMinutes: 6, netGainCents: tipCents - 40 },
+  };
+}

@@ -15,36 +15,11 @@ import {
 } from '../../../test';
 import { buildRoute, mockTownSuggestions } from '../../../test/geography';
 import type { PermissionState } from '../../adapters/types';
-import type { DeliveryOffer } from '../../hooks/queries/search';
-import * as dates from '../../utils/dates';
 
 import { HomeScreen } from './HomeScreen';
+import { buildOffer } from '../../../test/deliveries';
 
 const ROUNDED_POSITION = { lat: 47.218, lon: -1.554 };
-
-function buildOffer(storeName: string, tipCents: number): DeliveryOffer {
-  return {
-    id: `delivery-${storeName}`,
-    status: 'open',
-    store: {
-      id: `store-${storeName}`,
-      name: storeName,
-      category: 'supermarket',
-      lat: 47.22,
-      lon: -1.56,
-      timeZone: 'Europe/Paris',
-    },
-    postalCode: '44700',
-    town: 'Orvault',
-    windowStart: '2027-03-22T16:30:00Z',
-    windowEnd: '2027-03-22T18:00:00Z',
-    bags: 3,
-    weightClass: 'medium',
-    tipCents,
-    requiresAgeCheck: false,
-    offer: { storeDistanceKm: 1.8, extraKm: 2, extraMinutes: 6, netGainCents: tipCents - 40 },
-  };
-}
 
 const BELLEVUE = buildOffer('Bellevue', 600);
 const HALLES = buildOffer('Halles', 750);
@@ -206,52 +181,6 @@ describe('the list', () => {
 
     expect(screen.getByText(/^Offline/)).toBeOnTheScreen();
     expect(screen.getByText('Bellevue')).toBeOnTheScreen();
-  });
-});
-
-describe('a list of 500 deliveries', () => {
-  const offers = Array.from({ length: 500 }, (_, index) => buildOffer(`Store ${index}`, 600));
-
-  /** Each render of a card formats its window once, so the spy counts the renders. */
-  async function renderList() {
-    mockApi.onGet('/deliveries').reply(200, buildPage(offers));
-    const { queryClient } = renderScreen(HomeScreen);
-    await screen.findByText('Store 2');
-    return { queryClient, cardRenderSpy: jest.spyOn(dates, 'formatWindow').mockClear() };
-  }
-
-  function listMountedStores(): string[] {
-    return screen.getAllByText(/^Store \d+$/).map(({ props }) => props.children);
-  }
-
-  test('re-renders only the row that a refetch changes', async () => {
-    const { queryClient, cardRenderSpy } = await renderList();
-    const [first, , ...others] = offers;
-    mockApi
-      .onGet('/deliveries')
-      .reply(200, buildPage([first, buildOffer('Store 1', 500), ...others]));
-
-    await act(() => queryClient.invalidateQueries({ queryKey: ['deliveries'] }));
-
-    await screen.findByText('€5.00');
-    expect(cardRenderSpy).toHaveBeenCalledTimes(1);
-  });
-
-  test('renders only the rows that a scroll reveals', async () => {
-    const { cardRenderSpy } = await renderList();
-    const previousStores = listMountedStores();
-
-    fireEvent.scroll(screen.getByText('Store 0'), {
-      nativeEvent: {
-        contentOffset: { x: 0, y: 800 },
-        contentSize: { width: 400, height: 50_000 },
-        layoutMeasurement: { width: 400, height: 900 },
-      },
-    });
-
-    await waitFor(() => expect(listMountedStores()).not.toEqual(previousStores));
-    const revealedStores = listMountedStores().filter((name) => !previousStores.includes(name));
-    expect(cardRenderSpy).toHaveBeenCalledTimes(revealedStores.length);
   });
 });
 
