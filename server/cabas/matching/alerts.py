@@ -8,6 +8,7 @@ from django.db.models import Count, QuerySet
 from django.utils import timezone
 
 from cabas.accounts.locks import lock_users
+from cabas.accounts.models import UserStatus
 from cabas.deliveries.models import BOOKING_CUTOFF, Delivery, DeliveryStatus
 from cabas.matching.route_selectors import filter_passing_routes
 from cabas.matching.rules import is_on_route
@@ -46,11 +47,12 @@ def _announce_delivery(delivery: Delivery) -> None:
     }
     with transaction.atomic():
         # The user locks guard the daily limit; the update claims the delivery.
-        lock_users(route_by_user_id)
+        users = lock_users(route_by_user_id).values()
+        active_user_ids = {user.id for user in users if user.status == UserStatus.ACTIVE}
         now = timezone.now()
         if not _filter_unannounced().filter(id=delivery.id).update(route_alerts_sent_at=now):
             return
-        for user_id in route_by_user_id.keys() - _list_users_at_limit(list(route_by_user_id), now):
+        for user_id in active_user_ids - _find_users_at_limit(active_user_ids, now):
             notify_users(
                 user_ids=[user_id],
                 kind=NotificationKind.ROUTE_ALERT,
@@ -62,12 +64,12 @@ def _announce_delivery(delivery: Delivery) -> None:
             )
 
 
-def _list_users_at_limit(user_ids: list[UUID], now: datetime) -> list[UUID]:
+def _find_users_at_limit(user_ids: set[UUID], now: datetime) -> set[UUID]:
     midnight = timezone.localtime(now).replace(hour=0, minute=0, second=0, microsecond=0)
     alerts = Notification.objects.filter(
         user_id__in=user_ids, kind=NotificationKind.ROUTE_ALERT, created_at__gte=midnight
     )
-    return list(
+    return set(
         alerts.values("user_id")
         .annotate(alert_count=Count("id"))
         .filter(alert_count__gte=MAX_ALERTS_PER_DAY)

@@ -39,7 +39,12 @@ def test_coverage_depends_on_the_drop_off(staff_client, postal_code, expected_co
 
 @pytest.mark.parametrize(
     "windows",
-    ["tomorrow", "2027-01-12T10:00Z/2027-01-12T08:00Z", "0001-01-02T00:00Z/9999-01-01T00:00Z"],
+    [
+        "tomorrow",
+        "0001-01-01T00:00",
+        "2027-01-12T10:00Z/2027-01-12T08:00Z",
+        "0001-01-02T00:00Z/9999-01-01T00:00Z",
+    ],
 )
 def test_coverage_returns_422_for_invalid_windows(staff_client, windows):
     response = staff_client.get("/store/coverage", {"windows": windows})

@@ -152,6 +152,7 @@ def test_query_count_is_equal_for_1_and_20_rows(deliverer_client):
         ({"lat": "nan", "lon": 0}, "lat"),
         ({"lat": 91, "lon": 0}, "lat"),
         ({**NANTES, "radius": 51}, "radius"),
+        ({**NANTES, "windowFrom": "0001-01-01T00:00"}, "windowFrom"),
         ({**NANTES, "cursor": "a,b,c"}, "cursor"),
         ({"postalCode": "00000"}, "postalCode"),
     ],

@@ -12,7 +12,7 @@ from rest_framework.utils.urls import replace_query_param
 
 from cabas.api.deliverer.delivery_summary import DeliverySummarySerializer, OfferSerializer
 from cabas.api.views import DelivererView
-from cabas.core.fields import FiniteFloatField, LatitudeField, LongitudeField
+from cabas.core.fields import FiniteFloatField, LatitudeField, LongitudeField, UtcDateTimeField
 from cabas.geography.distance import Point
 from cabas.geography.locations import locate_postal_code
 from cabas.matching.errors import SearchOriginRequiredError
@@ -37,7 +37,7 @@ class CursorField(serializers.CharField):
             self.fail("invalid")
         return Cursor(
             FiniteFloatField().run_validation(parts[0]),
-            serializers.DateTimeField().run_validation(parts[1]),
+            UtcDateTimeField().run_validation(parts[1]),
             serializers.UUIDField().run_validation(parts[2]),
         )
 
@@ -51,10 +51,10 @@ class SearchQuerySerializer(serializers.Serializer[Any]):
         default=DEFAULT_RADIUS_KM, min_value=0.1, max_value=MAX_RADIUS_KM, help_text="In km."
     )
     sort = serializers.ChoiceField(SortOrder.choices, default=SortOrder.CLOSEST)
-    window_from = serializers.DateTimeField(
+    window_from = UtcDateTimeField(
         required=False, help_text="Keep windows that end after this time."
     )
-    window_to = serializers.DateTimeField(
+    window_to = UtcDateTimeField(
         required=False, help_text="Keep windows that start before this time."
     )
     cursor = CursorField(required=False)

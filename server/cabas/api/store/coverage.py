@@ -10,7 +10,7 @@ from rest_framework.response import Response
 
 from cabas.api.views import StoreView
 from cabas.core.errors import InvalidInputError
-from cabas.core.fields import LatitudeField, LongitudeField
+from cabas.core.fields import LatitudeField, LongitudeField, UtcDateTimeField
 from cabas.geography.locations import resolve_location
 from cabas.matching.coverage import Coverage, forecast_coverage
 
@@ -38,8 +38,8 @@ class CoverageQuerySerializer(serializers.Serializer[Any]):
 
 def parse_interval(text: str) -> tuple[datetime, datetime]:
     start_text, _, end_text = text.partition("/")
-    start = serializers.DateTimeField().to_internal_value(start_text)
-    end = serializers.DateTimeField().to_internal_value(end_text)
+    start = UtcDateTimeField().to_internal_value(start_text)
+    end = UtcDateTimeField().to_internal_value(end_text)
     now = timezone.now()
     if not now - MAX_DISTANCE_FROM_NOW < start < end < now + MAX_DISTANCE_FROM_NOW:
         raise InvalidInputError(field="windows")
