@@ -10,6 +10,8 @@ from rest_framework.request import Request
 
 from cabas.core.errors import MalformedBodyError
 
+CONTAINERS = (dict, list)
+
 
 @lru_cache(maxsize=2048)
 def camelize_name(name: str) -> str:
@@ -20,7 +22,10 @@ def camelize_name(name: str) -> str:
 def camelize_keys(data: Any) -> Any:
     """Equivalent to the library's `camelize`, which runs a regular expression for every key."""
     if isinstance(data, dict):
-        return {camelize_name(key): camelize_keys(value) for key, value in data.items()}
+        return {
+            camelize_name(key): camelize_keys(value) if isinstance(value, CONTAINERS) else value
+            for key, value in data.items()
+        }
     if isinstance(data, list):
         return [camelize_keys(item) for item in data]
     return data
