@@ -1,3 +1,4 @@
+export * from './androidBack';
 export * from './fakeDevice';
 export * from './mockApi';
 export * from './render';

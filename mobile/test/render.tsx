@@ -15,7 +15,7 @@ import { mockApi } from './mockApi';
 import { createTestQueryClient } from './queryClient';
 import { buildUser } from './users';
 
-export const TEST_TOKEN = 'test-token';
+const TEST_TOKEN = 'test-token';
 
 type RenderOptions = {
   /** Overrides of an active deliverer, such as `{ role: 'agent' }`; null renders signed out. */

@@ -37,6 +37,9 @@ function listSentKeys(): string[] {
   return getRequests('post', '/chat').map(({ headers }) => headers?.['Idempotency-Key']);
 }
 
+// With real timers, FlatList updates its rendered range outside `act`.
+jest.useFakeTimers();
+
 beforeEach(() => mockChat([]));
 
 test('shows a message as sending until the server confirms it', async () => {
