@@ -49,4 +49,5 @@ export const birthDateSchema = z
 export const hasCarSchema = z
   .boolean()
   .nullable()
+  .pipe(z.boolean({ error: () => i18n.t('auth.errors.hasCar') }))
   .pipe(z.literal(true, { error: () => i18n.t('auth.errors.carRequired') }));

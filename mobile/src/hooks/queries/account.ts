@@ -6,7 +6,7 @@ import { type ApiMutation, useApiMutation } from '../useApiMutation';
 import { useApiQuery } from '../useApiQuery';
 
 /** Returns a function that puts the user of a response in the session and in the query cache. */
-export function useStoreUser(): (user: Schema<'User'>) => void {
+export function useCacheUser(): (user: Schema<'User'>) => void {
   const queryClient = useQueryClient();
   const { updateUser } = useSession();
   return (user) => {
@@ -18,7 +18,7 @@ export function useStoreUser(): (user: Schema<'User'>) => void {
 export function useUpdateProfile(): ApiMutation<Schema<'User'>, Schema<'PatchedProfileRequest'>> {
   return useApiMutation({
     mutationFn: (body) => api.patch('/account', { body }),
-    onSuccess: useStoreUser(),
+    onSuccess: useCacheUser(),
     invalidates: ['deliveries'],
   });
 }
@@ -26,7 +26,7 @@ export function useUpdateProfile(): ApiMutation<Schema<'User'>, Schema<'PatchedP
 export function useChangeEmail(): ApiMutation<Schema<'User'>, Schema<'EmailChangeRequest'>> {
   return useApiMutation({
     mutationFn: (body) => api.post('/account/email', { body }),
-    onSuccess: useStoreUser(),
+    onSuccess: useCacheUser(),
   });
 }
 

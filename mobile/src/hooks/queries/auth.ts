@@ -2,7 +2,7 @@ import { useSession } from '../../context/SessionContext';
 import { api, type Schema } from '../../services/api';
 import { type ApiMutation, useApiMutation } from '../useApiMutation';
 
-import { useStoreUser } from './account';
+import { useCacheUser } from './account';
 
 type SessionMutation<Input> = ApiMutation<Schema<'Session'>, Input>;
 
@@ -23,7 +23,7 @@ export function useLogin(): SessionMutation<Schema<'LoginRequest'>> {
 export function useVerifyPhone(): ApiMutation<Schema<'User'>, Schema<'VerifyPhoneRequest'>> {
   return useApiMutation({
     mutationFn: (body) => api.post('/auth/verify-phone', { body }),
-    onSuccess: useStoreUser(),
+    onSuccess: useCacheUser(),
     invalidates: ['account'],
   });
 }
@@ -31,7 +31,7 @@ export function useVerifyPhone(): ApiMutation<Schema<'User'>, Schema<'VerifyPhon
 export function useResendCode(): ApiMutation<Schema<'User'>, Schema<'ResendCodeRequest'>> {
   return useApiMutation({
     mutationFn: (body) => api.post('/auth/resend-code', { body }),
-    onSuccess: useStoreUser(),
+    onSuccess: useCacheUser(),
   });
 }
 

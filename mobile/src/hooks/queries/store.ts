@@ -8,9 +8,9 @@ import { type PagedQueryResult, usePagedQuery } from '../usePagedQuery';
 
 export type StoreProfile = Schema<'StoreProfile'>;
 export type ImportPreview = Schema<'ImportPreview'>;
-export type StatementLine = Schema<'StatementLine'>;
+type StatementLine = Schema<'StatementLine'>;
 export type TimeWindow = { windowStart: string; windowEnd: string };
-export type DropOff = { postalCode: string; town: string; lat?: number; lon?: number };
+type DropOff = { postalCode: string; town: string; lat?: number; lon?: number };
 
 export function useStoreProfile(): UseQueryResult<StoreProfile> {
   return useApiQuery({

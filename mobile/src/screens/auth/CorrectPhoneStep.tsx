@@ -5,16 +5,15 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { FormSection, TextField } from '../../components/forms';
+import { FormScreen, FormSection, TextField } from '../../components/forms';
+import { phoneSchema } from '../../components/forms/accountSchemas';
+import { phoneInputProps } from '../../components/forms/inputProps';
 import { useUser } from '../../context/SessionContext';
 import { useResendCode } from '../../hooks/queries/auth';
 import { setFormErrors } from '../../services/formErrors';
 import { formatPhone } from '../../utils/phone';
 
 import { FormIntroduction } from './FormIntroduction';
-import { FormScreen } from './FormScreen';
-import { phoneInputProps } from './inputProps';
-import { phoneSchema } from './schemas';
 
 const schema = z.object({ phone: phoneSchema });
 

@@ -5,15 +5,14 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { FormSection, TextField } from '../../components/forms';
+import { FormScreen, FormSection, TextField } from '../../components/forms';
+import { emailSchema } from '../../components/forms/accountSchemas';
+import { emailInputProps } from '../../components/forms/inputProps';
 import { useRequestPasswordReset } from '../../hooks/queries/auth';
 import type { ScreenProps } from '../../navigation/types';
 import { setFormErrors } from '../../services/formErrors';
 
 import { FormIntroduction } from './FormIntroduction';
-import { FormScreen } from './FormScreen';
-import { emailInputProps } from './inputProps';
-import { emailSchema } from './schemas';
 
 const schema = z.object({ email: emailSchema });
 

@@ -4,8 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Illustration, Text } from '../../components/ui';
 import { spacing } from '../../constants/theme';
-
-import { useIsShortWindow } from './useIsShortWindow';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 
 type FormIntroductionProps = { icon: LucideIcon; title: string; message: string };
 

@@ -5,7 +5,13 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { FormSection, TextField } from '../../components/forms';
+import { FormScreen, FormSection, TextField } from '../../components/forms';
+import { emailSchema, passwordSchema } from '../../components/forms/accountSchemas';
+import {
+  currentPasswordInputProps,
+  emailInputProps,
+  nextInputProps,
+} from '../../components/forms/inputProps';
 import { Button } from '../../components/ui';
 import { useSession } from '../../context/SessionContext';
 import { useLogin } from '../../hooks/queries/auth';
@@ -13,9 +19,6 @@ import type { ScreenProps } from '../../navigation/types';
 import { setFormErrors } from '../../services/formErrors';
 
 import { FormIntroduction } from './FormIntroduction';
-import { FormScreen } from './FormScreen';
-import { currentPasswordInputProps, emailInputProps, nextInputProps } from './inputProps';
-import { emailSchema, passwordSchema } from './schemas';
 
 const schema = z.object({ email: emailSchema, password: passwordSchema });
 

@@ -6,7 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { z } from 'zod';
 
-import { CodeField } from '../../components/forms';
+import { CodeField, FormScreen } from '../../components/forms';
+import { CODE_LENGTH, codeSchema } from '../../components/forms/accountSchemas';
 import { Button } from '../../components/ui';
 import { useDevice } from '../../context/DeviceContext';
 import { useVerifyPhone } from '../../hooks/queries/auth';
@@ -14,9 +15,7 @@ import { setFormErrors } from '../../services/formErrors';
 import { formatPhone } from '../../utils/phone';
 
 import { FormIntroduction } from './FormIntroduction';
-import { FormScreen } from './FormScreen';
 import { ResendCodeButton } from './ResendCodeButton';
-import { CODE_LENGTH, codeSchema } from './schemas';
 
 const schema = z.object({ code: codeSchema });
 

@@ -6,17 +6,16 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { CodeField, FormSection, TextField } from '../../components/forms';
+import { CodeField, FormScreen, FormSection, TextField } from '../../components/forms';
+import { CODE_LENGTH, codeSchema, newPasswordSchema } from '../../components/forms/accountSchemas';
+import { newPasswordInputProps } from '../../components/forms/inputProps';
 import { Notice } from '../../components/ui';
 import { useToast } from '../../context/ToastContext';
 import { useRequestPasswordReset, useResetPassword } from '../../hooks/queries/auth';
 import type { ScreenProps } from '../../navigation/types';
 import { setFormErrors } from '../../services/formErrors';
 
-import { FormScreen } from './FormScreen';
 import { ResendCodeButton } from './ResendCodeButton';
-import { newPasswordInputProps } from './inputProps';
-import { CODE_LENGTH, codeSchema, newPasswordSchema } from './schemas';
 
 const schema = z.object({ code: codeSchema, newPassword: newPasswordSchema });
 

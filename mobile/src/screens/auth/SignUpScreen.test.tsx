@@ -52,6 +52,14 @@ test('sends nothing when the user has no car', async () => {
   expect(getRequestBodies('post', '/auth/signup')).toEqual([]);
 });
 
+test('asks about the car when the question is unanswered', async () => {
+  renderScreen(SignUpScreen, { user: null });
+
+  submitForm();
+
+  expect(await screen.findByText('Tell us whether you have a car.')).toBeOnTheScreen();
+});
+
 test('keeps the form when the referral code is unknown', async () => {
   mockApi.onPost('/auth/signup').reply(422, {
     code: 'unknown_referral_code',

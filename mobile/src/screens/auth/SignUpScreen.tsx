@@ -11,24 +11,11 @@ import { z } from 'zod';
 import {
   ChoiceField,
   DateField,
+  FormScreen,
   FormSection,
   TextField,
   useDiscardGuard,
 } from '../../components/forms';
-import { Button } from '../../components/ui';
-import { useSignUp } from '../../hooks/queries/auth';
-import { setFormErrors } from '../../services/formErrors';
-import { getToday } from '../../utils/timeZones';
-import { LegalConsent } from '../legal/LegalConsent';
-
-import { FormScreen } from './FormScreen';
-import {
-  emailInputProps,
-  firstNameInputProps,
-  newPasswordInputProps,
-  nextInputProps,
-  phoneInputProps,
-} from './inputProps';
 import {
   birthDateSchema,
   emailSchema,
@@ -36,7 +23,19 @@ import {
   hasCarSchema,
   newPasswordSchema,
   phoneSchema,
-} from './schemas';
+} from '../../components/forms/accountSchemas';
+import {
+  emailInputProps,
+  firstNameInputProps,
+  newPasswordInputProps,
+  nextInputProps,
+  phoneInputProps,
+} from '../../components/forms/inputProps';
+import { Button } from '../../components/ui';
+import { useSignUp } from '../../hooks/queries/auth';
+import { setFormErrors } from '../../services/formErrors';
+import { getToday } from '../../utils/timeZones';
+import { LegalConsent } from '../legal/LegalConsent';
 
 const INITIAL_PICKER_DATE = '1995-01-01';
 
@@ -68,20 +67,18 @@ export function SignUpScreen(): ReactElement {
     },
   });
   const { control } = form;
-  const { errors, isDirty, isSubmitted } = form.formState;
+  const { errors, isDirty } = form.formState;
   useDiscardGuard(isDirty);
 
   const submit = form.handleSubmit((body) =>
     signUp.mutate(body, { onError: (error) => setFormErrors(form, error) }),
   );
-  // These two fields take no focus, so their errors can be scrolled out of view.
-  const isEligibilityInvalid = isSubmitted && Boolean(errors.birthDate ?? errors.hasCar);
 
   return (
     <FormScreen
       title={t('auth.signUp.title')}
       subtitle={t('auth.signUp.subtitle')}
-      error={isEligibilityInvalid ? t('auth.signUp.checkEligibility') : errors.root?.message}
+      error={errors.root?.message}
       submitLabel={t('auth.signUp.submit')}
       isSubmitting={signUp.isPending}
       onSubmit={submit}

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { buildUser, mockApi, renderScreen } from '../../../test';
+import { buildUser, mockApi, pressAndroidBack, renderScreen, testOnAndroid } from '../../../test';
 
 import { VerifyPhoneScreen } from './VerifyPhoneScreen';
 
@@ -63,4 +63,13 @@ test('sends the code to a corrected phone', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Send the code' }));
 
   expect(await screen.findByText(/SMS to 06 98 76 54 32/)).toBeOnTheScreen();
+});
+
+testOnAndroid('returns from the phone correction to the code on back', async () => {
+  renderScreen(VerifyPhoneScreen, { user });
+  fireEvent.press(screen.getByRole('button', { name: 'Wrong number?' }));
+
+  pressAndroidBack();
+
+  expect(await screen.findByLabelText('6-digit code')).toBeOnTheScreen();
 });

@@ -7,12 +7,12 @@ import { Button, Gradient, Logo, PressableScale, Text } from '../../components/u
 import { MIN_TARGET_SIZE, spacing } from '../../constants/theme';
 import { MAX_COMPACT_FONT_SCALE } from '../../constants/typography';
 import { createStyles } from '../../context/ThemeContext';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import type { ScreenProps } from '../../navigation/types';
 
 import { DeliveryArtwork } from './artwork/DeliveryArtwork';
 import { RouteArtwork } from './artwork/RouteArtwork';
 import { WalletArtwork } from './artwork/WalletArtwork';
-import { useIsShortWindow } from './useIsShortWindow';
 
 const SLIDES = [
   { name: 'deliver', Artwork: DeliveryArtwork },

@@ -5,12 +5,15 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { FormSection, TextField } from '../../components/forms';
+import { FormScreen, FormSection, TextField } from '../../components/forms';
+import { emailSchema, passwordSchema } from '../../components/forms/accountSchemas';
+import {
+  currentPasswordInputProps,
+  emailInputProps,
+  nextInputProps,
+} from '../../components/forms/inputProps';
 import { useUser } from '../../context/SessionContext';
 import { useChangeEmail } from '../../hooks/queries/account';
-import { FormScreen } from '../auth/FormScreen';
-import { currentPasswordInputProps, emailInputProps, nextInputProps } from '../auth/inputProps';
-import { emailSchema, passwordSchema } from '../auth/schemas';
 
 import { useSaveCallbacks } from './useSaveCallbacks';
 

@@ -4,12 +4,11 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { FormSection, TextField } from '../../components/forms';
+import { FormScreen, FormSection, TextField } from '../../components/forms';
+import { firstNameSchema } from '../../components/forms/accountSchemas';
+import { firstNameInputProps } from '../../components/forms/inputProps';
 import { useUser } from '../../context/SessionContext';
 import { useUpdateProfile } from '../../hooks/queries/account';
-import { FormScreen } from '../auth/FormScreen';
-import { firstNameInputProps } from '../auth/inputProps';
-import { firstNameSchema } from '../auth/schemas';
 
 import { useSaveCallbacks } from './useSaveCallbacks';
 

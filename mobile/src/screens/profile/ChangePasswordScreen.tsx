@@ -4,16 +4,15 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { FormSection, TextField } from '../../components/forms';
-import { Notice } from '../../components/ui';
-import { useChangePassword } from '../../hooks/queries/account';
-import { FormScreen } from '../auth/FormScreen';
+import { FormScreen, FormSection, TextField } from '../../components/forms';
+import { newPasswordSchema, passwordSchema } from '../../components/forms/accountSchemas';
 import {
   currentPasswordInputProps,
   newPasswordInputProps,
   nextInputProps,
-} from '../auth/inputProps';
-import { newPasswordSchema, passwordSchema } from '../auth/schemas';
+} from '../../components/forms/inputProps';
+import { Notice } from '../../components/ui';
+import { useChangePassword } from '../../hooks/queries/account';
 
 import { useSaveCallbacks } from './useSaveCallbacks';
 

@@ -5,14 +5,13 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { FormSection, TextField } from '../../components/forms';
+import { FormScreen, FormSection, TextField } from '../../components/forms';
+import { passwordSchema, phoneSchema } from '../../components/forms/accountSchemas';
+import { currentPasswordInputProps, phoneInputProps } from '../../components/forms/inputProps';
 import { useUser } from '../../context/SessionContext';
 import { useRequestPhoneChange } from '../../hooks/queries/account';
 import { formatPhone } from '../../utils/phone';
-import { FormScreen } from '../auth/FormScreen';
 import { PhoneCodeStep } from '../auth/PhoneCodeStep';
-import { currentPasswordInputProps, phoneInputProps } from '../auth/inputProps';
-import { passwordSchema, phoneSchema } from '../auth/schemas';
 
 import { useSaveCallbacks } from './useSaveCallbacks';
 

@@ -4,18 +4,16 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { OfflineBanner } from '../../components/data/OfflineBanner';
 import { QueryState } from '../../components/data/QueryState';
-import { FormSection, TextField } from '../../components/forms';
-import { Screen, StackHeader } from '../../components/navigation';
-import { Button, Notice, SkeletonList } from '../../components/ui';
+import { FormScreen, FormSection, TextField } from '../../components/forms';
+import { passwordSchema } from '../../components/forms/accountSchemas';
+import { currentPasswordInputProps } from '../../components/forms/inputProps';
+import { SkeletonList } from '../../components/ui';
 import { useDialog } from '../../context/DialogContext';
 import { useDeleteAccount, useDeletionBlockers } from '../../hooks/queries/account';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { setFormErrors } from '../../services/formErrors';
 import { formatMoney } from '../../utils/money';
-import { currentPasswordInputProps } from '../auth/inputProps';
-import { passwordSchema } from '../auth/schemas';
 
 import { DeletionBlockers } from './DeletionBlockers';
 import { DeletionConsequences } from './DeletionConsequences';
@@ -29,7 +27,6 @@ export function DeleteAccountScreen(): ReactElement {
   const blockersQuery = useDeletionBlockers();
   const deletion = useDeleteAccount();
   const form = useForm({ resolver: zodResolver(schema), defaultValues: { password: '' } });
-  const error = form.formState.errors.root?.message;
   const isAllowed = blockersQuery.data?.activeDeliveries.length === 0;
   const balanceCents = blockersQuery.data?.balanceCents ?? 0;
 
@@ -60,21 +57,14 @@ export function DeleteAccountScreen(): ReactElement {
   });
 
   return (
-    <Screen
-      header={<StackHeader title={t('profile.deletion.title')} />}
-      banner={<OfflineBanner />}
-      footer={
-        <>
-          {error ? <Notice tone="error" message={error} /> : null}
-          <Button
-            label={t('profile.deletion.submit')}
-            variant="danger"
-            disabled={!isAllowed || isOffline}
-            loading={deletion.isPending}
-            onPress={submit}
-          />
-        </>
-      }
+    <FormScreen
+      title={t('profile.deletion.title')}
+      error={form.formState.errors.root?.message}
+      submitLabel={t('profile.deletion.submit')}
+      submitVariant="danger"
+      isSubmitDisabled={!isAllowed || isOffline}
+      isSubmitting={deletion.isPending}
+      onSubmit={submit}
     >
       <QueryState query={blockersQuery} skeleton={<SkeletonList variant="row" count={3} />}>
         {(blockers) => (
@@ -95,6 +85,6 @@ export function DeleteAccountScreen(): ReactElement {
           </>
         )}
       </QueryState>
-    </Screen>
+    </FormScreen>
   );
 }

@@ -7,14 +7,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
-import { amountSchema, FormSection, MoneyField, TextField } from '../../components/forms';
+import {
+  amountSchema,
+  FormScreen,
+  FormSection,
+  MoneyField,
+  TextField,
+} from '../../components/forms';
 import { Chip } from '../../components/ui';
 import { spacing } from '../../constants/theme';
 import { useUser } from '../../context/SessionContext';
 import { useUpdateProfile } from '../../hooks/queries/account';
 import { i18n } from '../../locales/i18n';
 import { formatAmountInput, formatMoney } from '../../utils/money';
-import { FormScreen } from '../auth/FormScreen';
 
 import { useSaveCallbacks } from './useSaveCallbacks';
 

@@ -1,4 +1,4 @@
-import { birthDateSchema } from './schemas';
+import { birthDateSchema } from './accountSchemas';
 
 afterEach(() => jest.useRealTimers());
 
