@@ -4,17 +4,16 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { OfflineBanner } from '../../components/data/OfflineBanner';
 import {
   amountSchema,
   ChoiceField,
+  FormScreen,
   FormSection,
   MoneyField,
   TextField,
   useDiscardGuard,
 } from '../../components/forms';
-import { Screen, StackHeader } from '../../components/navigation';
-import { Button, Card, Notice, StatRow } from '../../components/ui';
+import { Card, StatRow } from '../../components/ui';
 import { useToast } from '../../context/ToastContext';
 import { useAgentUser, useWalletAdjustment } from '../../hooks/queries/agent';
 import { useIsOffline } from '../../hooks/useIsOffline';
@@ -73,20 +72,14 @@ export function AdjustmentScreen({ navigation, route }: ScreenProps<'Adjustment'
   });
 
   return (
-    <Screen
-      header={<StackHeader title={t('agent.adjustment.title')} subtitle={user?.firstName} />}
-      banner={<OfflineBanner />}
-      footer={
-        <>
-          {errors.root?.message && <Notice tone="error" message={errors.root.message} />}
-          <Button
-            label={t(`agent.adjustment.submit.${direction}`)}
-            loading={adjustment.isPending}
-            disabled={isOffline}
-            onPress={() => void submitForm()}
-          />
-        </>
-      }
+    <FormScreen
+      title={t('agent.adjustment.title')}
+      subtitle={user?.firstName}
+      error={errors.root?.message}
+      submitLabel={t(`agent.adjustment.submit.${direction}`)}
+      isSubmitDisabled={isOffline}
+      isSubmitting={adjustment.isPending}
+      onSubmit={submitForm}
     >
       {user && (
         <Card>
@@ -124,6 +117,6 @@ export function AdjustmentScreen({ navigation, route }: ScreenProps<'Adjustment'
           maxLength={MAX_REASON_LENGTH}
         />
       </FormSection>
-    </Screen>
+    </FormScreen>
   );
 }

@@ -1,13 +1,15 @@
 import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { OfflineBanner } from '../../components/data/OfflineBanner';
 import { QueryState } from '../../components/data/QueryState';
 import { Screen, StackHeader } from '../../components/navigation';
-import { Button } from '../../components/ui';
+import { Button, IconButton } from '../../components/ui';
 import { useToast } from '../../context/ToastContext';
 import { useAgentUser, useUserThread } from '../../hooks/queries/agent';
+import { useContactActions } from '../../hooks/useContactActions';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import type { ScreenProps } from '../../navigation/types';
 
@@ -21,6 +23,8 @@ export function AgentUserScreen({ navigation, route }: ScreenProps<'AgentUser'>)
   const { userId } = route.params;
   const query = useAgentUser(userId);
   const userThread = useUserThread();
+  const { callPhone } = useContactActions();
+  const phone = query.data?.phone;
   const canChat = query.data?.status === 'active' || query.data?.status === 'suspended';
 
   function openThread(): void {
@@ -32,7 +36,21 @@ export function AgentUserScreen({ navigation, route }: ScreenProps<'AgentUser'>)
 
   return (
     <Screen
-      header={<StackHeader title={t('agent.user.title')} />}
+      header={
+        <StackHeader
+          title={t('agent.user.title')}
+          right={
+            phone ? (
+              <IconButton
+                icon={Phone}
+                label={t('agent.user.call')}
+                variant="onPrimary"
+                onPress={() => callPhone(phone)}
+              />
+            ) : null
+          }
+        />
+      }
       banner={<OfflineBanner updatedAt={query.dataUpdatedAt} />}
       footer={
         canChat && (

@@ -20,6 +20,7 @@ import {
 } from '../../components/ui';
 import { spacing } from '../../constants/theme';
 import type { AgentDelivery } from '../../hooks/queries/agent';
+import { formatTown } from '../../utils/addresses';
 import { formatWindow } from '../../utils/dates';
 import { formatMoney } from '../../utils/money';
 
@@ -30,7 +31,6 @@ export function DeliveryDetails({ delivery }: { delivery: AgentDelivery }): Reac
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { deliverer, timeZone } = delivery;
-  const area = `${delivery.postalCode} ${delivery.town}`;
 
   return (
     <>
@@ -52,7 +52,7 @@ export function DeliveryDetails({ delivery }: { delivery: AgentDelivery }): Reac
             title: delivery.storeName,
             subtitle: `${delivery.storeAddress}, ${delivery.storeTown}`,
           }}
-          destination={{ title: area, subtitle: delivery.recipientName }}
+          destination={{ title: formatTown(delivery), subtitle: delivery.recipientName }}
         />
         <Divider />
         <StatRow

@@ -32,7 +32,7 @@ export function LookupResults({ result }: { result: Schema<'LookupResult'> }): R
             key={user.id}
             leading={<Avatar name={user.firstName} />}
             title={user.firstName}
-            subtitle={`${describeUser(user)} · ${user.email}`}
+            subtitle={`${describeUser(user)}\n${user.email}`}
             onPress={() => navigation.navigate('AgentUser', { userId: user.id })}
           />
         ))}

@@ -6,10 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
-import { OfflineBanner } from '../../components/data/OfflineBanner';
-import { FormSection, TextField, useDiscardGuard } from '../../components/forms';
-import { Screen, StackHeader } from '../../components/navigation';
-import { Button, Card, IconTile, Notice, Text } from '../../components/ui';
+import { FormScreen, FormSection, TextField, useDiscardGuard } from '../../components/forms';
+import { Card, IconTile, Text } from '../../components/ui';
 import { useToast } from '../../context/ToastContext';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { setFormErrors } from '../../services/formErrors';
@@ -56,21 +54,15 @@ export function ReasonForm({
   });
 
   return (
-    <Screen
-      header={<StackHeader title={t(`agent.actions.${action}.title`)} subtitle={subject} />}
-      banner={<OfflineBanner />}
-      footer={
-        <>
-          {errors.root?.message && <Notice tone="error" message={errors.root.message} />}
-          <Button
-            variant={appearance.tone === 'error' ? 'danger' : 'primary'}
-            label={t(`agent.actions.${action}.title`)}
-            loading={isSubmitting}
-            disabled={isOffline}
-            onPress={() => void submitForm()}
-          />
-        </>
-      }
+    <FormScreen
+      title={t(`agent.actions.${action}.title`)}
+      subtitle={subject}
+      error={errors.root?.message}
+      submitLabel={t(`agent.actions.${action}.title`)}
+      submitVariant={appearance.tone === 'error' ? 'danger' : 'primary'}
+      isSubmitDisabled={isOffline}
+      isSubmitting={isSubmitting}
+      onSubmit={submitForm}
     >
       <Card style={styles.effect}>
         <IconTile {...appearance} />
@@ -91,7 +83,7 @@ export function ReasonForm({
           maxLength={MAX_REASON_LENGTH}
         />
       </FormSection>
-    </Screen>
+    </FormScreen>
   );
 }
 

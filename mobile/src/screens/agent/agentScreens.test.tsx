@@ -138,6 +138,14 @@ describe('account', () => {
     expect(await screen.findByRole('button', { name: 'Reinstate the account' })).toBeOnTheScreen();
   });
 
+  test('calls the phone of the account', async () => {
+    const { device } = renderScreen(AgentUserScreen, options);
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Call this person' }));
+
+    expect(device.linking.callPhone).toHaveBeenCalledWith(buildAgentUser().phone);
+  });
+
   test('sends one negative adjustment for a double tap on a debit', async () => {
     mockApi.onPost(adjustmentsUrl).reply(201, {});
     const { getCurrentRoute } = renderScreen(AdjustmentScreen, options);
