@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryState } from '../../components/data/QueryState';
-import { Screen, StackHeader } from '../../components/navigation';
+import { QueryFallbackScreen } from '../../components/data/QueryFallbackScreen';
 import { useToast } from '../../context/ToastContext';
 import { useOrder, useOrderEdit } from '../../hooks/queries/orders';
 import type { ScreenProps } from '../../navigation/types';
@@ -15,18 +14,12 @@ export function EditOrderScreen({ route, navigation }: ScreenProps<'EditOrder'>)
   const toast = useToast();
   const order = useOrder(route.params.deliveryId);
   const edit = useOrderEdit(route.params.deliveryId);
-  const header = <StackHeader title={t('store.form.editTitle')} />;
+  const title = t('store.form.editTitle');
 
-  if (!order.data) {
-    return (
-      <Screen header={header}>
-        <QueryState query={order}>{() => null}</QueryState>
-      </Screen>
-    );
-  }
+  if (!order.data) return <QueryFallbackScreen title={title} query={order} />;
   return (
     <PrefilledOrderForm
-      header={header}
+      title={title}
       notice={t('store.form.editNotice')}
       submitLabel={t('common.save')}
       defaultValues={toFormValues(order.data)}

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import type { PickedFile } from '../../adapters/types';
 import { OfflineBanner } from '../../components/data/OfflineBanner';
-import { FieldError } from '../../components/forms';
 import { Screen, StackHeader } from '../../components/navigation';
 import { Button, Notice, SkeletonList } from '../../components/ui';
 import { useDevice } from '../../context/DeviceContext';
@@ -70,7 +69,7 @@ export function ImportOrdersScreen({ navigation }: ScreenProps<'ImportOrders'>):
       banner={<OfflineBanner />}
       footer={
         <>
-          <FieldError message={orderImport.error?.message} />
+          {orderImport.error && <Notice tone="error" message={orderImport.error.message} />}
           {file && newCount > 0 && (
             <Button
               label={t('orderImport.publish', { count: newCount })}

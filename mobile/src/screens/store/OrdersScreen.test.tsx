@@ -6,7 +6,9 @@ import {
   getRequests,
   goOffline,
   mockApi,
+  pressAndroidBack,
   renderScreen,
+  testOnAndroid,
 } from '../../../test';
 import { buildOrder, STAFF, STORE_PROFILE } from '../../../test/storeOrders';
 import type { Order } from '../../hooks/queries/orders';
@@ -63,6 +65,16 @@ test('marks the booked orders of every page ready in one request', async () => {
   expect(getRequestBodies('post', '/store/deliveries/ready')).toEqual([
     { ids: ['order-1', 'order-2'] },
   ]);
+});
+
+testOnAndroid('leaves the selection on back', async () => {
+  await renderOrders(firstOrder, secondOrder);
+  fireEvent.press(screen.getByRole('button', { name: 'Select' }));
+  await screen.findByRole('checkbox', { name: /48214/ });
+
+  pressAndroidBack();
+
+  expect(await screen.findByRole('button', { name: 'Select' })).toBeOnTheScreen();
 });
 
 test('raises the tip of an order without a deliverer', async () => {

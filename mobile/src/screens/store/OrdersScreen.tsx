@@ -16,6 +16,7 @@ import {
   usePendingTransitions,
 } from '../../hooks/queries/orders';
 import { useStoreProfile } from '../../hooks/queries/store';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 
 import { RaiseTipSheet } from './RaiseTipSheet';
@@ -23,6 +24,7 @@ import { BulkReadyBar } from './list/BulkReadyBar';
 import { DayFilter } from './list/DayFilter';
 import { OrderCard } from './list/OrderCard';
 import { OrdersEmptyState } from './list/OrdersEmptyState';
+import { OrdersSkeleton } from './list/OrdersSkeleton';
 import { useSelection } from './list/useSelection';
 import { useRunTransition } from './useRunTransition';
 
@@ -47,6 +49,7 @@ export function OrdersScreen(): ReactElement {
   });
   const pendingTransitions = usePendingTransitions();
   const runTransition = useRunTransition();
+  useAndroidBack(isSelecting ? () => setSelectedIds(null) : undefined);
 
   // "Select all" needs every page.
   const { hasNextPage, isFetching, isError, fetchNextPage } = orders;
@@ -120,6 +123,7 @@ export function OrdersScreen(): ReactElement {
             onRaiseTip={setTipOrder}
           />
         )}
+        skeleton={<OrdersSkeleton />}
         empty={<OrdersEmptyState view={search ? 'search' : segment} />}
         contentContainerStyle={styles.list}
       />

@@ -3,11 +3,9 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { OfflineBanner } from '../../components/data/OfflineBanner';
 import { QueryState } from '../../components/data/QueryState';
-import { FieldError, TextField, useDiscardGuard } from '../../components/forms';
-import { Screen, StackHeader } from '../../components/navigation';
-import { Avatar, Button, Card, StarsInput, Text } from '../../components/ui';
+import { FormScreen, TextField, useDiscardGuard } from '../../components/forms';
+import { Avatar, Card, StarsInput, Text } from '../../components/ui';
 import { spacing } from '../../constants/theme';
 import { useToast } from '../../context/ToastContext';
 import { useDelivererRating, useOrder } from '../../hooks/queries/orders';
@@ -44,25 +42,14 @@ export function RateDelivererScreen({
   );
 
   return (
-    <Screen
-      header={
-        <StackHeader
-          title={t('store.actions.rate')}
-          subtitle={query.data && t('deliveries.orderRef', { orderRef: query.data.orderRef })}
-        />
-      }
-      banner={<OfflineBanner />}
-      footer={
-        <>
-          <FieldError message={form.formState.errors.root?.message} />
-          <Button
-            label={t('store.rating.submit')}
-            loading={rating.isPending}
-            disabled={stars.value === 0 || isOffline}
-            onPress={() => void submit()}
-          />
-        </>
-      }
+    <FormScreen
+      title={t('store.actions.rate')}
+      subtitle={query.data && t('deliveries.orderRef', { orderRef: query.data.orderRef })}
+      error={form.formState.errors.root?.message}
+      submitLabel={t('store.rating.submit')}
+      isSubmitDisabled={stars.value === 0 || isOffline}
+      isSubmitting={rating.isPending}
+      onSubmit={submit}
     >
       <QueryState query={query}>
         {({ deliverer }) => (
@@ -94,7 +81,7 @@ export function RateDelivererScreen({
           </Card>
         )}
       </QueryState>
-    </Screen>
+    </FormScreen>
   );
 }
 

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryState } from '../../components/data/QueryState';
-import { Screen, StackHeader } from '../../components/navigation';
+import { QueryFallbackScreen } from '../../components/data/QueryFallbackScreen';
 import { useToast } from '../../context/ToastContext';
 import { useOrder, useOrderRepublication } from '../../hooks/queries/orders';
 import type { ScreenProps } from '../../navigation/types';
@@ -19,18 +18,12 @@ export function RepublishOrderScreen({
   const toast = useToast();
   const order = useOrder(route.params.deliveryId);
   const republication = useOrderRepublication(route.params.deliveryId);
-  const header = <StackHeader title={t('store.form.republishTitle')} />;
+  const title = t('store.form.republishTitle');
 
-  if (!order.data) {
-    return (
-      <Screen header={header}>
-        <QueryState query={order}>{() => null}</QueryState>
-      </Screen>
-    );
-  }
+  if (!order.data) return <QueryFallbackScreen title={title} query={order} />;
   return (
     <PrefilledOrderForm
-      header={header}
+      title={title}
       notice={t('store.form.republishNotice')}
       submitLabel={t('store.form.republish')}
       defaultValues={{ ...toFormValues(order.data), window: EMPTY_WINDOW }}

@@ -11,6 +11,7 @@ import { HeaderActions } from '../../components/navigation/HeaderActions';
 import { Avatar, Card, ListRow, RowGroup, SectionTitle, Text } from '../../components/ui';
 import { spacing } from '../../constants/theme';
 import { useStatement, useStoreProfile } from '../../hooks/queries/store';
+import { formatAddress } from '../../utils/addresses';
 import { AccountMenu } from '../profile/AccountMenu';
 
 import { StatementTotal } from './statement/StatementTotal';
@@ -38,7 +39,7 @@ export function StoreScreen(): ReactElement {
                   {t(`deliveries.storeCategory.${store.category}`)}
                 </Text>
                 <Text variant="small" tone="onPrimary">
-                  {store.address}, {store.postalCode} {store.town}
+                  {formatAddress(store)}
                 </Text>
               </View>
             </View>

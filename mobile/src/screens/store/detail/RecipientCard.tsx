@@ -6,20 +6,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton, ListRow, Notice, RowGroup } from '../../../components/ui';
-import { useDevice } from '../../../context/DeviceContext';
-import { useToast } from '../../../context/ToastContext';
 import type { Order } from '../../../hooks/queries/orders';
+import { useContactActions } from '../../../hooks/useContactActions';
+import { formatTown } from '../../../utils/addresses';
 import { formatPhone } from '../../../utils/phone';
 
 export function RecipientCard({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
-  const { linking } = useDevice();
-  const toast = useToast();
+  const { callPhone } = useContactActions();
   if (!order.recipientPhone) return <Notice tone="neutral" message={t('store.order.erased')} />;
-
-  function callRecipient(): void {
-    linking.callPhone(order.recipientPhone).catch(() => toast.showError(t('store.order.noCalls')));
-  }
 
   return (
     <RowGroup>
@@ -32,16 +27,11 @@ export function RecipientCard({ order }: { order: Order }): ReactElement {
             variant="tinted"
             icon={Phone}
             label={t('store.order.call', { name: order.recipientName })}
-            onPress={callRecipient}
+            onPress={() => callPhone(order.recipientPhone)}
           />
         }
       />
-      <ListRow
-        icon={MapPin}
-        tone="success"
-        title={order.address}
-        subtitle={`${order.postalCode} ${order.town}`}
-      />
+      <ListRow icon={MapPin} tone="success" title={order.address} subtitle={formatTown(order)} />
       {order.accessNotes ? (
         <ListRow
           icon={KeyRound}

@@ -7,9 +7,12 @@ import { Screen } from '../../../components/navigation';
 import { useToast } from '../../../context/ToastContext';
 import { type Order, useOrderCreation } from '../../../hooks/queries/orders';
 
+import { GoodsSection } from './GoodsSection';
 import { NewOrderHeader } from './NewOrderHeader';
-import { OrderFields } from './OrderFields';
+import { NotesSection } from './NotesSection';
+import { RecipientSection } from './RecipientSection';
 import { SubmitOrderButton } from './SubmitOrderButton';
+import { WindowSection } from './WindowSection';
 import { buildEmptyValues } from './orderSchema';
 import { useOrderForm } from './useOrderForm';
 
@@ -41,7 +44,10 @@ export function NewOrderForm({ timeZone, onPublished }: NewOrderFormProps): Reac
         />
       }
     >
-      <OrderFields form={form} timeZone={timeZone} />
+      <RecipientSection form={form} />
+      <WindowSection control={form.control} timeZone={timeZone} />
+      <GoodsSection control={form.control} />
+      <NotesSection control={form.control} />
     </Screen>
   );
 }

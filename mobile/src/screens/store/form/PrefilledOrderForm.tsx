@@ -1,25 +1,28 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 
 import { OfflineBanner } from '../../../components/data/OfflineBanner';
 import { useDiscardGuard } from '../../../components/forms';
-import { Screen } from '../../../components/navigation';
+import { Screen, StackHeader } from '../../../components/navigation';
 import { Notice } from '../../../components/ui';
 import type { Order } from '../../../hooks/queries/orders';
 
-import { OrderFields } from './OrderFields';
+import { GoodsSection } from './GoodsSection';
+import { NotesSection } from './NotesSection';
+import { RecipientSection } from './RecipientSection';
 import { SubmitOrderButton } from './SubmitOrderButton';
+import { WindowSection } from './WindowSection';
 import { type OrderFormOptions, useOrderForm } from './useOrderForm';
 
 type PrefilledOrderFormProps = OrderFormOptions & {
-  header: ReactNode;
+  title: string;
   notice: string;
   submitLabel: string;
   onSaved: (order: Order) => void;
 };
 
-/** The form of an existing order, which asks before its changes are discarded. */
+/** The form of an existing order. The window comes first, since it is what usually changes. */
 export function PrefilledOrderForm({
-  header,
+  title,
   notice,
   submitLabel,
   onSaved,
@@ -35,7 +38,7 @@ export function PrefilledOrderForm({
 
   return (
     <Screen
-      header={header}
+      header={<StackHeader title={title} />}
       banner={<OfflineBanner />}
       footer={
         <SubmitOrderButton
@@ -47,7 +50,10 @@ export function PrefilledOrderForm({
       }
     >
       <Notice message={notice} />
-      <OrderFields form={form} timeZone={options.timeZone} />
+      <WindowSection control={form.control} timeZone={options.timeZone} />
+      <RecipientSection form={form} />
+      <GoodsSection control={form.control} />
+      <NotesSection control={form.control} />
     </Screen>
   );
 }

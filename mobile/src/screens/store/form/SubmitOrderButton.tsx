@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FieldError } from '../../../components/forms';
-import { Button } from '../../../components/ui';
+import { Button, Notice } from '../../../components/ui';
 import { useIsOffline } from '../../../hooks/useIsOffline';
 
 import type { OrderForm } from './useOrderForm';
@@ -19,13 +18,14 @@ export function SubmitOrderButton({ control, ...button }: SubmitOrderButtonProps
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const { root, window, ...inputErrors } = useFormState({ control }).errors;
-  // An input with an error takes the focus. The window cannot, so its error may be out of view.
+  // The server's error for a preset window has no input to focus, so it may be out of view.
   const isOnlyWindowInvalid = window && Object.keys(inputErrors).length === 0;
   const windowMessage = isOnlyWindowInvalid ? t('store.form.errors.checkWindow') : undefined;
+  const error = root?.message ?? windowMessage;
 
   return (
     <>
-      <FieldError message={root?.message ?? windowMessage} />
+      {error ? <Notice tone="error" message={error} /> : null}
       <Button {...button} disabled={isOffline} />
     </>
   );

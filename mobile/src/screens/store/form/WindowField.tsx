@@ -1,9 +1,15 @@
 import { type ReactElement, useState } from 'react';
-import { useController, useFormState } from 'react-hook-form';
+import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { DateField, FieldError, FieldRow, TimeField } from '../../../components/forms';
+import {
+  DateField,
+  FieldError,
+  FieldRow,
+  TimeField,
+  useScrollingController,
+} from '../../../components/forms';
 import { Button, Chip, ChipRow } from '../../../components/ui';
 import { spacing } from '../../../constants/theme';
 import { formatPlainDay } from '../../../utils/dates';
@@ -26,7 +32,7 @@ type WindowFieldProps = { control: OrderForm['control']; timeZone: string };
 /** A day and one of its presets, or any date and times. */
 export function WindowField({ control, timeZone }: WindowFieldProps): ReactElement {
   const { t } = useTranslation();
-  const { field } = useController({ control, name: 'window' });
+  const { field, frameRef } = useScrollingController({ control, name: 'window' });
   const errors = useFormState({ control, name: 'window' }).errors.window;
   const today = getToday(timeZone);
   const dates = listPresetDates(timeZone);
@@ -42,7 +48,7 @@ export function WindowField({ control, timeZone }: WindowFieldProps): ReactEleme
   }
 
   return (
-    <View style={styles.field}>
+    <View ref={frameRef} style={styles.field}>
       {isCustom ? (
         <>
           <DateField

@@ -9,6 +9,7 @@ import { ListRow, RowGroupItem } from '../../../components/ui';
 import type { ListRowProps } from '../../../components/ui/ListRow';
 import { spacing } from '../../../constants/theme';
 import type { ImportPreview } from '../../../hooks/queries/store';
+import { formatTown } from '../../../utils/addresses';
 import { formatWindow } from '../../../utils/dates';
 import { formatMoney } from '../../../utils/money';
 
@@ -28,7 +29,7 @@ function buildOrderRows(t: TFunction, { orders, timeZone }: ImportPreview): List
     title: `${order.orderRef} · ${order.recipientName}`,
     subtitle: [
       formatWindow(order.windowStart, order.windowEnd, timeZone),
-      `${order.postalCode} ${order.town} · ${t('deliveries.bags', { count: order.bags })}`,
+      `${formatTown(order)} · ${t('deliveries.bags', { count: order.bags })}`,
     ].join('\n'),
     value: formatMoney(order.tipCents),
   }));

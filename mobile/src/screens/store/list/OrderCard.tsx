@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { DeliveryStatusPill } from '../../../components/deliveries/DeliveryStatusPill';
 import { Card, Icon, PressableScale, Text } from '../../../components/ui';
 import { spacing } from '../../../constants/theme';
+import { formatTown } from '../../../utils/addresses';
 import { formatTimeRange, formatWindow } from '../../../utils/dates';
 import { getToday, toWallClock } from '../../../utils/timeZones';
 
@@ -63,7 +64,7 @@ export const OrderCard = memo(function OrderCard({
             <DeliveryStatusPill status={order.status} />
           </View>
           <Text variant="small" tone="secondary">
-            {order.recipientName || t('store.order.erasedName')} · {order.postalCode} {order.town}
+            {order.recipientName || t('store.order.erasedName')} · {formatTown(order)}
           </Text>
         </View>
       </PressableScale>
