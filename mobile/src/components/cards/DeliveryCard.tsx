@@ -134,7 +134,7 @@ const useStyles = createStyles(({ colors, spacing }) => ({
   window: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
   windowLabel: { flexShrink: 1 },
   stops: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  tip: { alignItems: 'flex-end' },
+  tip: { alignItems: 'flex-end', marginTop: -spacing.xs },
   lostTip: { textDecorationLine: 'line-through' },
   facts: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.md },
 }));

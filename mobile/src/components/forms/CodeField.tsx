@@ -47,7 +47,7 @@ export function CodeField<Values extends FieldValues, Output = Values>({
   const inputStyles = useInputStyles();
   const [isFocused, setIsFocused] = useState(false);
   const code: string = field.value ?? '';
-  const focusedIndex = isFocused ? Math.min(code.length, length - 1) : -1;
+  const focusedIndex = isFocused && !disabled ? Math.min(code.length, length - 1) : -1;
 
   const changeCode = (text: string) => {
     const nextCode = extractCode(text, length);

@@ -36,7 +36,7 @@ export function SchematicScene({ size, ...props }: MapViewProps & { size: Size }
   const towns = useMapTowns(getTownBounds(camera, size));
 
   const viewport = getViewport(size, insets);
-  const placedMarkers = placeMarkers(markers, camera);
+  const placedMarkers = placeMarkers(markers, camera, viewport);
   const labels = placeLabels(towns, camera, viewport, [
     ...placedMarkers.map(({ box }) => box),
     ...lines.flatMap((line) =>

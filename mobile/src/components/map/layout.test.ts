@@ -36,7 +36,7 @@ test('placeLabels omits a label when obstacles leave no room', () => {
 });
 
 test('placeMarkers flips the unselected tip when two tips collide', () => {
-  const placed = placeMarkers([buildTip('first'), buildTip('selected', true)], camera);
+  const placed = placeMarkers([buildTip('first'), buildTip('selected', true)], camera, VIEWPORT);
 
   expect(placed.map(({ marker, variant }) => [marker.id, variant])).toEqual([
     ['selected', 'full'],
@@ -48,16 +48,25 @@ test('placeMarkers draws a dot when neither side has room for the bubble', () =>
   const placed = placeMarkers(
     ['first', 'second', 'third'].map((id) => buildTip(id)),
     camera,
+    VIEWPORT,
   );
 
   expect(placed.at(-1)).toMatchObject({ marker: { id: 'third' }, variant: 'dot' });
+});
+
+test('placeMarkers does not flip a tip out of the viewport', () => {
+  const viewport = { ...VIEWPORT, height: 160 };
+
+  const placed = placeMarkers([buildTip('first'), buildTip('second')], camera, viewport);
+
+  expect(placed.map(({ variant }) => variant)).toEqual(['full', 'dot']);
 });
 
 describe.each(['currentPosition', 'routeEnd'] as const)('placeMarkers beside a %s', (kind) => {
   test.each([-0.01, 0, 0.003, 0.015])('leaves it uncovered at %f degrees from a tip', (offset) => {
     const marker = { id: kind, kind, position: { ...position, lat: position.lat + offset } };
 
-    const [markerBox, tipBox] = placeMarkers([marker, buildTip('tip', true)], camera).map(
+    const [markerBox, tipBox] = placeMarkers([marker, buildTip('tip', true)], camera, VIEWPORT).map(
       getVisibleBox,
     );
 

@@ -12,6 +12,7 @@ export type PlacedMarker = { marker: MapMarker; box: Box; variant: 'full' | 'fli
 export type PlacedLabel = { key: string; text: string; fontSize: number; box: Box };
 
 const DOT_SIZE = 12;
+const MARKER_SPACING = 3;
 /** The visible diameters of a position's dot, without its halo, and of a marker with an icon. */
 const POSITION_DOT_SIZE = 20;
 const ICON_MARKER_SIZE = 34;
@@ -19,8 +20,8 @@ const ICON_MARKER_SIZE = 34;
 const TIP_PLACEMENTS = [
   { variant: 'full', offset: 0 },
   { variant: 'flipped', offset: 0 },
-  { variant: 'full', offset: 12 },
-  { variant: 'flipped', offset: 12 },
+  { variant: 'full', offset: 14 },
+  { variant: 'flipped', offset: 14 },
 ] as const;
 const LABEL_SPACING = 18;
 const LABEL_CHARACTER_WIDTH_EM = 0.58;
@@ -32,7 +33,7 @@ const LINE_SAMPLE_STEP = 8;
 const MAX_LINE_SAMPLE_COUNT = 80;
 
 /** Positions the markers so that no tip covers another marker. The selected tip is placed first. */
-export function placeMarkers(markers: MapMarker[], camera: Camera): PlacedMarker[] {
+export function placeMarkers(markers: MapMarker[], camera: Camera, viewport: Box): PlacedMarker[] {
   const placedMarkers = markers
     .filter(({ kind }) => kind !== 'tip')
     .map((marker) => placeMarker(marker, camera, TIP_PLACEMENTS[0]));
@@ -40,12 +41,18 @@ export function placeMarkers(markers: MapMarker[], camera: Camera): PlacedMarker
     .filter((marker) => marker.kind === 'tip')
     .sort((a, b) => getMarkerZIndex(b) - getMarkerZIndex(a));
   const isFree = (candidate: PlacedMarker) =>
-    !placedMarkers.some((other) => areColliding(getVisibleBox(candidate), getVisibleBox(other), 0));
+    !placedMarkers.some((other) =>
+      areColliding(getVisibleBox(candidate), getVisibleBox(other), MARKER_SPACING),
+    );
 
   const collapsedTips: MapMarker[] = [];
   for (const tip of tips) {
     const candidates = TIP_PLACEMENTS.map((placement) => placeMarker(tip, camera, placement));
-    const placedTip = candidates.find(isFree) ?? (tip.isSelected ? candidates[0] : undefined);
+    // The first placement may leave the viewport, so that a tip follows the map past its edge.
+    const freeCandidate = candidates
+      .filter((candidate, index) => index === 0 || isInside(getVisibleBox(candidate), viewport))
+      .find(isFree);
+    const placedTip = freeCandidate ?? (tip.isSelected ? candidates[0] : undefined);
     if (placedTip) placedMarkers.push(placedTip);
     else collapsedTips.push(tip);
   }

@@ -71,6 +71,7 @@ export function DeliveryDetailScreen({ route }: ScreenProps<'DeliveryDetail'>): 
           isOnRoute={Boolean(detail ? detail.itinerary.routeName : routeId)}
           routeName={detail?.itinerary.routeName}
         />
+        {delivery.requiresAgeCheck && <AgeCheckNotice />}
         <Card>
           <OriginDestination
             origin={{ title: store.name, subtitle: detail && formatAddress(detail.store) }}
@@ -80,7 +81,6 @@ export function DeliveryDetailScreen({ route }: ScreenProps<'DeliveryDetail'>): 
             }}
           />
         </Card>
-        {delivery.requiresAgeCheck && <AgeCheckNotice />}
         {detail?.retailerNotes ? <Notice message={detail.retailerNotes} /> : null}
       </View>
     </Screen>
