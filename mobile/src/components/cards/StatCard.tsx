@@ -34,7 +34,13 @@ export function StatCard({ label, value, icon, tone }: StatCardProps): ReactElem
 }
 
 const styles = StyleSheet.create({
-  card: { flex: 1, justifyContent: 'space-between', gap: 2, padding: spacing.md },
+  card: {
+    flex: 1,
+    justifyContent: 'space-between',
+    gap: 2,
+    padding: spacing.md,
+    paddingLeft: spacing.lg,
+  },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   label: { flex: 1 },
 });

@@ -12,7 +12,8 @@ export type PlacedMarker = { marker: MapMarker; box: Box; variant: 'full' | 'fli
 export type PlacedLabel = { key: string; text: string; fontSize: number; box: Box };
 
 const DOT_SIZE = 12;
-const MARKER_SPACING = 3;
+const DOT_OVERLAP_TOLERANCE = 1;
+const TIP_SPACING = 3;
 /** The visible diameters of a position's dot, without its halo, and of a marker with an icon. */
 const POSITION_DOT_SIZE = 20;
 const ICON_MARKER_SIZE = 34;
@@ -40,9 +41,9 @@ export function placeMarkers(markers: MapMarker[], camera: Camera, viewport: Box
   const tips = markers
     .filter((marker) => marker.kind === 'tip')
     .sort((a, b) => getMarkerZIndex(b) - getMarkerZIndex(a));
-  const isFree = (candidate: PlacedMarker) =>
+  const isFree = (candidate: PlacedMarker, gap: number) =>
     !placedMarkers.some((other) =>
-      areColliding(getVisibleBox(candidate), getVisibleBox(other), MARKER_SPACING),
+      areColliding(getVisibleBox(candidate), getVisibleBox(other), gap),
     );
 
   const collapsedTips: MapMarker[] = [];
@@ -51,7 +52,7 @@ export function placeMarkers(markers: MapMarker[], camera: Camera, viewport: Box
     // The first placement may leave the viewport, so that a tip follows the map past its edge.
     const freeCandidate = candidates
       .filter((candidate, index) => index === 0 || isInside(getVisibleBox(candidate), viewport))
-      .find(isFree);
+      .find((candidate) => isFree(candidate, TIP_SPACING));
     const placedTip = freeCandidate ?? (tip.isSelected ? candidates[0] : undefined);
     if (placedTip) placedMarkers.push(placedTip);
     else collapsedTips.push(tip);
@@ -59,7 +60,7 @@ export function placeMarkers(markers: MapMarker[], camera: Camera, viewport: Box
   for (const marker of collapsedTips) {
     const box = centerBox(projectPosition(camera, marker.position), DOT_SIZE, DOT_SIZE);
     const dot: PlacedMarker = { marker, box, variant: 'dot' };
-    if (isFree(dot)) placedMarkers.push(dot);
+    if (isFree(dot, -DOT_OVERLAP_TOLERANCE)) placedMarkers.push(dot);
   }
   return placedMarkers;
 }
