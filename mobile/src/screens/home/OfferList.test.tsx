@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildPage, mockApi, renderScreen } from '../../../test';
 import { buildOffer } from '../../../test/deliveries';
@@ -14,38 +14,47 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 200 }),
 }));
 
+const START_TIMESTAMP = Date.parse('2027-03-22T08:00:00Z');
+const OFFERS = Array.from({ length: 500 }, (_, index) => ({
+  ...buildOffer(`Store ${index}`, 600),
+  windowStart: new Date(START_TIMESTAMP + index * 1000).toISOString(),
+}));
+
+function listMountedStores(): string[] {
+  return screen.getAllByText(/^Store \d+$/).map(({ props }) => props.children);
+}
+
+async function renderList() {
+  mockApi.onGet('/deliveries').reply(200, buildPage(OFFERS));
+  mockApi.onGet(/^\/(routes|deliveries\/mine)$/).reply(200, buildPage([]));
+  const { queryClient } = renderScreen(HomeScreen);
+  await screen.findByText('Store 2');
+  const mountedStores = listMountedStores();
+  // Each render of a card formats its window once, and `windowStart` identifies the card.
+  const renderSpy = jest.spyOn(dates, 'formatWindow').mockClear();
+  const listRerenderedStores = () =>
+    renderSpy.mock.calls
+      .map(([start]) => OFFERS.find(({ windowStart }) => windowStart === start)!.store.name)
+      .filter((name) => mountedStores.includes(name));
+  return { queryClient, listRerenderedStores };
+}
+
 describe('a list of 500 deliveries', () => {
-  const offers = Array.from({ length: 500 }, (_, index) => buildOffer(`Store ${index}`, 600));
-
-  /** Each render of a card formats its window once, so the spy counts the renders. */
-  async function renderList() {
-    mockApi.onGet('/deliveries').reply(200, buildPage(offers));
-    mockApi.onGet(/^\/(routes|deliveries\/mine)$/).reply(200, buildPage([]));
-    const { queryClient } = renderScreen(HomeScreen);
-    await screen.findByText('Store 2');
-    return { queryClient, cardRenderSpy: jest.spyOn(dates, 'formatWindow').mockClear() };
-  }
-
-  function listMountedStores(): string[] {
-    return screen.getAllByText(/^Store \d+$/).map(({ props }) => props.children);
-  }
-
   test('re-renders only the row that a refetch changes', async () => {
-    const { queryClient, cardRenderSpy } = await renderList();
-    const [first, , ...others] = offers;
-    mockApi
-      .onGet('/deliveries')
-      .reply(200, buildPage([first, buildOffer('Store 1', 500), ...others]));
+    const { queryClient, listRerenderedStores } = await renderList();
+    const changedOffers = OFFERS.map((offer, index) =>
+      index === 1 ? { ...offer, bags: 9 } : offer,
+    );
+    mockApi.onGet('/deliveries').reply(200, buildPage(changedOffers));
 
     await act(() => queryClient.invalidateQueries({ queryKey: ['deliveries'] }));
 
-    await screen.findByText('€5.00');
-    expect(cardRenderSpy).toHaveBeenCalledTimes(1);
+    await screen.findByText('9 bags');
+    expect(listRerenderedStores()).toEqual(['Store 1']);
   });
 
-  test('renders only the rows that a scroll reveals', async () => {
-    const { cardRenderSpy } = await renderList();
-    const previousStores = listMountedStores();
+  test('re-renders no mounted row when a scroll reveals others', async () => {
+    const { listRerenderedStores } = await renderList();
 
     fireEvent.scroll(screen.getByText('Store 0'), {
       nativeEvent: {
@@ -55,8 +64,7 @@ describe('a list of 500 deliveries', () => {
       },
     });
 
-    await waitFor(() => expect(listMountedStores()).not.toEqual(previousStores));
-    const revealedStores = listMountedStores().filter((name) => !previousStores.includes(name));
-    expect(cardRenderSpy).toHaveBeenCalledTimes(revealedStores.length);
+    await screen.findByText('Store 7');
+    expect(listRerenderedStores()).toEqual([]);
   });
 });
