@@ -43,6 +43,8 @@ const useStyles = createStyles(({ colors, radius, shadows }) => ({
     gap: spacing.md,
     padding: spacing.md,
     borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.divider,
     backgroundColor: colors.card,
     boxShadow: shadows.floating,
     pointerEvents: 'none',

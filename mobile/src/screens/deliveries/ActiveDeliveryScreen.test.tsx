@@ -49,7 +49,7 @@ describe('collect step', () => {
     mockAction('collect', buildCollectedDelivery());
     renderDelivery(buildReadyDelivery());
 
-    await pressButton('I have collected the order');
+    fireEvent.press(await screen.findByRole('button', { name: 'I have collected the order' }));
 
     expect(await screen.findByText(/12 bis rue de l’Église/)).toBeOnTheScreen();
   });

@@ -1,3 +1,4 @@
+import BottomSheet from '@gorhom/bottom-sheet';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
@@ -7,17 +8,19 @@ import {
   buildUser,
   createFakeDevice,
   createFakePermission,
+  type FakeDevice,
   getRequests,
   goOffline,
   mockApi,
+  pressAndroidBack,
   renderScreen,
-  type FakeDevice,
+  testOnAndroid,
 } from '../../../test';
+import { buildOffer } from '../../../test/deliveries';
 import { buildRoute, mockTownSuggestions } from '../../../test/geography';
 import type { PermissionState } from '../../adapters/types';
 
 import { HomeScreen } from './HomeScreen';
-import { buildOffer } from '../../../test/deliveries';
 
 const ROUNDED_POSITION = { lat: 47.218, lon: -1.554 };
 
@@ -215,4 +218,16 @@ test('the banner opens My deliveries when several are in progress', async () => 
     screen: 'Deliveries',
     params: { tab: 'in_progress' },
   });
+});
+
+testOnAndroid('the back button lowers the expanded list', async () => {
+  renderScreen(HomeScreen);
+  await screen.findByText('Bellevue');
+  const sheet = screen.UNSAFE_getByType(BottomSheet);
+  const snapToIndex = jest.spyOn(sheet.instance, 'snapToIndex');
+  fireEvent(sheet, 'change', 2);
+
+  pressAndroidBack();
+
+  expect(snapToIndex).toHaveBeenCalledWith(1);
 });

@@ -10,6 +10,7 @@ import {
   type SearchFilters,
   type SearchScope,
 } from '../../hooks/queries/search';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 
 import { NoResults } from './NoResults';
 import { OfferList } from './OfferList';
@@ -17,7 +18,6 @@ import { OfferMap } from './OfferMap';
 import { SheetBackground } from './SheetBackground';
 import { SheetHeader } from './SheetHeader';
 import { moveStoreFirst } from './offers';
-import { useAndroidBack } from './useAndroidBack';
 
 type SearchResultsProps = {
   search: DeliverySearch;
@@ -71,9 +71,8 @@ export function SearchResults({
   );
   const snapPoints = useMemo(() => [COLLAPSED_HEIGHT, defaultHeight, '100%'], [defaultHeight]);
 
-  useAndroidBack(snapIndex === SNAP_INDEX.expanded, () =>
-    sheetRef.current?.snapToIndex(SNAP_INDEX.default),
-  );
+  const showMap = () => sheetRef.current?.snapToIndex(SNAP_INDEX.default);
+  useAndroidBack(snapIndex === SNAP_INDEX.expanded ? showMap : undefined);
 
   return (
     <View
@@ -88,7 +87,7 @@ export function SearchResults({
         bottomInset={snapIndex === SNAP_INDEX.collapsed ? COLLAPSED_HEIGHT : defaultHeight}
         onStorePress={(storeId) => {
           setSelection({ searchKey, storeId });
-          sheetRef.current?.snapToIndex(SNAP_INDEX.default);
+          showMap();
         }}
       />
       <BottomSheet
