@@ -8,7 +8,7 @@ export function QrScanner({ onScan, style }: QrScannerProps): ReactElement {
     <View style={[styles.camera, style]}>
       <TextInput
         aria-label="QR code content"
-        placeholder="Paste the QR code's content"
+        placeholder="Paste the QR code"
         placeholderTextColor="#CBD5E1"
         submitBehavior="submit"
         onSubmitEditing={({ nativeEvent }) => onScan(nativeEvent.text)}
