@@ -13,9 +13,9 @@ from kombu.utils.json import dumps
 
 
 class AtomicChannel(filesystem.Channel):
-    def _put(self, queue: str, message: Any, **kwargs: Any) -> None:
+    def _put(self, queue: str, payload: Any, **kwargs: Any) -> None:  # type: ignore[override]
         partial_path = Path(self.data_folder_out, f"{time_ns()}_{uuid4()}.partial")
-        partial_path.write_text(dumps(message))
+        partial_path.write_text(dumps(payload))
         partial_path.rename(partial_path.with_suffix(f".{queue}.msg"))
 
 
