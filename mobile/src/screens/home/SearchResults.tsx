@@ -28,11 +28,12 @@ type SearchResultsProps = {
   onLeaveRoute: () => void;
 };
 
-const COLLAPSED_HEIGHT = 64;
+/** Fits a title that large text wraps onto two lines. */
+const COLLAPSED_HEIGHT = 76;
 const DEFAULT_HEIGHT_RATIO = 0.64;
 const MIN_DEFAULT_HEIGHT = 200;
 /** The sheet's heights that show the empty state's button, with and without its illustration. */
-const EMPTY_STATE_HEIGHTS = { illustrated: 360, plain: 260 };
+const EMPTY_STATE_HEIGHTS = { illustrated: 390, plain: 260 };
 const MIN_MAP_HEIGHT = 130;
 const SNAP_INDEX = { collapsed: 0, default: 1, expanded: 2 };
 
