@@ -4,6 +4,7 @@ from datetime import datetime
 from typing import Any, NamedTuple
 from uuid import UUID
 
+from cabas.deliveries.models import Delivery, DeliveryStatus
 from cabas.geography.distance import Point
 
 
@@ -41,10 +42,13 @@ class Listing(NamedTuple):
         return Point(self.approximate_lat, self.approximate_lon)
 
 
-LISTING_COLUMNS = (*(f"store__{name}" for name in ListedStore._fields), *Listing._fields[1:])
+LISTING_COLUMNS = (*(f"store__{name}" for name in ListedStore._fields), *Listing._fields[1:-1])
+
+# Built once, since cloning a queryset costs far less than resolving its columns again.
+OPEN_LISTINGS = Delivery.objects.filter(status=DeliveryStatus.OPEN).values_list(*LISTING_COLUMNS)
 
 
 def parse_listing(row: tuple[Any, ...]) -> Listing:
-    """Build a `Listing` from the values of LISTING_COLUMNS."""
+    """Build a `Listing` from the values of LISTING_COLUMNS, followed by the sort key."""
     store_column_count = len(ListedStore._fields)
     return Listing(ListedStore(*row[:store_column_count]), *row[store_column_count:])

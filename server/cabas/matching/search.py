@@ -17,8 +17,6 @@ from cabas.deliveries.models import (
     BOOKING_CUTOFF,
     MAX_WINDOW_DURATION,
     MAX_WINDOW_HORIZON,
-    Delivery,
-    DeliveryStatus,
 )
 from cabas.geography.distance import ROAD_FACTOR, Point, measure_great_circle_km
 from cabas.geography.travel import count_nearby_population
@@ -28,7 +26,7 @@ from cabas.matching.expressions import (
     WindowSuitsDeparture,
     build_bounding_box,
 )
-from cabas.matching.listings import LISTING_COLUMNS, Listing, parse_listing
+from cabas.matching.listings import OPEN_LISTINGS, Listing, parse_listing
 from cabas.matching.offers import Offer, estimate_nearby_offer, estimate_route_offer
 from cabas.matching.rules import is_on_route, widen_window
 from cabas.routes.models import Route
@@ -149,7 +147,7 @@ def _fetch_page(
 ) -> tuple[list[Listing], Cursor | None]:
     """Return the page after `options.cursor`, ordered by the fields of `Cursor`."""
     deliveries = (
-        Delivery.objects.annotate(sort_key=sort_key)
+        OPEN_LISTINGS.annotate(sort_key=sort_key)
         .filter(*conditions, _build_availability_filter(options))
         .order_by(*Cursor._fields)
     )
@@ -159,8 +157,7 @@ def _fetch_page(
             | Q(sort_key=cursor.sort_key, window_start__gt=cursor.window_start)
             | Q(sort_key=cursor.sort_key, window_start=cursor.window_start, id__gt=cursor.id)
         )
-    rows = deliveries.values_list(*LISTING_COLUMNS)[: PAGE_SIZE + 1]
-    listings = [parse_listing(row) for row in rows]
+    listings = [parse_listing(row) for row in deliveries[: PAGE_SIZE + 1]]
     if len(listings) <= PAGE_SIZE:
         return listings, None
     last = listings[PAGE_SIZE - 1]
@@ -170,7 +167,6 @@ def _fetch_page(
 def _build_availability_filter(options: SearchOptions) -> Q:
     earliest_end = timezone.now() + BOOKING_CUTOFF
     condition = Q(
-        status=DeliveryStatus.OPEN,
         window_end__gt=max(earliest_end, options.window_from or earliest_end),
     )
     return condition & Q(window_start__lt=options.window_to) if options.window_to else condition
