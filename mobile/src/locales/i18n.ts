@@ -1,3 +1,5 @@
+import 'intl-pluralrules'; // Hermes has no Intl.PluralRules, which i18next needs for French.
+
 import { getLocales } from 'expo-localization';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
