@@ -1,5 +1,6 @@
 from typing import Any
 
+import polyline
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
@@ -7,7 +8,6 @@ from cabas.core.fields import LatitudeField, LongitudeField, OptionalTextField
 from cabas.geography.distance import Point
 from cabas.geography.towns import is_town_centre
 from cabas.routes.models import Route
-from cabas.routes.polyline import encode_polyline
 from cabas.routes.services import Endpoint
 
 TIME_FORMAT = "%H:%M"
@@ -71,7 +71,7 @@ class RouteSerializer(serializers.Serializer[Route]):
         return _build_endpoint(route.end_address, route.end_postal_code, route.end_town, route.end)
 
     def get_polyline(self, route: Route) -> str:
-        return encode_polyline([route.start, route.end])
+        return polyline.encode([route.start, route.end])
 
     def get_depart_time(self, route: Route) -> str:
         return route.depart_time.strftime(TIME_FORMAT)
