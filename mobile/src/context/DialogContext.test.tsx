@@ -1,6 +1,8 @@
 import { act, fireEvent, renderHook, screen } from '@testing-library/react-native';
 import { Modal, Platform } from 'react-native';
 
+import { pressButton } from '../../test/pressButton';
+
 import { DialogProvider, useDialog } from './DialogContext';
 
 function openConfirmDialog(): jest.Mock {
@@ -8,10 +10,6 @@ function openConfirmDialog(): jest.Mock {
   const { result } = renderHook(useDialog, { wrapper: DialogProvider });
   act(() => void result.current.confirm({ title: 'Delete?', confirmLabel: 'Yes' }).then(onResult));
   return onResult;
-}
-
-async function pressButton(name: string): Promise<void> {
-  await act(async () => fireEvent.press(screen.getByRole('button', { name })));
 }
 
 describe('useDialog', () => {

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { renderScreen } from '../../../test';
+import { pressButton, renderScreen } from '../../../test';
 import { StackHeader } from '../navigation';
 import { Button } from '../ui';
 
@@ -53,10 +53,6 @@ function TestForm(): ReactElement {
       <Button label="Submit" onPress={submitForm} />
     </>
   );
-}
-
-async function pressButton(name: string): Promise<void> {
-  await act(async () => fireEvent.press(screen.getByRole('button', { name })));
 }
 
 async function enterText(label: string, text: string): Promise<void> {

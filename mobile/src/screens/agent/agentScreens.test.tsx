@@ -1,6 +1,13 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { buildPage, getRequestBodies, goOffline, mockApi, renderScreen } from '../../../test';
+import {
+  buildPage,
+  getRequestBodies,
+  goOffline,
+  mockApi,
+  pressButton,
+  renderScreen,
+} from '../../../test';
 import {
   AGENT,
   buildAgentDelivery,
@@ -16,10 +23,6 @@ import { AgentUserScreen } from './AgentUserScreen';
 import { DeliveryActionScreen } from './DeliveryActionScreen';
 import { InboxScreen } from './InboxScreen';
 import { LookupScreen } from './LookupScreen';
-
-function pressButton(name: string): void {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
 
 describe('inbox', () => {
   test('lists the threads of the selected filter', async () => {
@@ -100,7 +103,7 @@ describe('delivery', () => {
   test('sends no action without a reason', async () => {
     renderScreen(DeliveryActionScreen, options);
 
-    pressButton('Mark as delivered');
+    await pressButton('Mark as delivered');
 
     expect(await screen.findByText('Say why you are doing this.')).toBeOnTheScreen();
     expect(getRequestBodies('post', actionsUrl)).toEqual([]);
@@ -111,7 +114,7 @@ describe('delivery', () => {
     renderScreen(DeliveryActionScreen, options);
 
     fireEvent.changeText(screen.getByLabelText('Reason'), 'She came back');
-    pressButton('Mark as delivered');
+    await pressButton('Mark as delivered');
 
     expect(await screen.findByText('Already returned.')).toBeOnTheScreen();
     expect(screen.getByLabelText('Reason')).toHaveDisplayValue('She came back');
@@ -152,8 +155,9 @@ describe('account', () => {
     await fillAdjustment('5,00');
     fireEvent.press(screen.getByRole('radio', { name: 'Debit' }));
 
-    pressButton('Debit the wallet');
-    pressButton('Debit the wallet');
+    const button = screen.getByRole('button', { name: 'Debit the wallet' });
+    fireEvent.press(button);
+    fireEvent.press(button);
 
     await waitFor(() => expect(getCurrentRoute().name).toBe('Previous'));
     expect(getRequestBodies('post', adjustmentsUrl)).toEqual([
@@ -165,7 +169,7 @@ describe('account', () => {
     renderScreen(AdjustmentScreen, options);
     await fillAdjustment('200.01');
 
-    pressButton('Credit the wallet');
+    await pressButton('Credit the wallet');
 
     expect(await screen.findByRole('alert')).toHaveTextContent('Up to €200 at a time.');
     expect(getRequestBodies('post', adjustmentsUrl)).toEqual([]);

@@ -1,6 +1,13 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { getRequestBodies, getRequests, goOffline, mockApi, renderScreen } from '../../../test';
+import {
+  getRequestBodies,
+  getRequests,
+  goOffline,
+  mockApi,
+  pressButton,
+  renderScreen,
+} from '../../../test';
 import {
   buildBooking,
   buildCollectedDelivery,
@@ -25,11 +32,6 @@ function mockAction(action: string, nextDelivery: object, error?: [number, objec
     mockApi.onGet(DELIVERY_URL).reply(200, nextDelivery);
     return error ?? [200, nextDelivery];
   });
-}
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
 }
 
 async function submitCode(code: string): Promise<void> {

@@ -8,13 +8,14 @@ import {
   buildUser,
   createFakeDevice,
   createFakePermission,
-  type FakeDevice,
   getRequests,
   goOffline,
   mockApi,
   pressAndroidBack,
+  pressButton,
   renderScreen,
   testOnAndroid,
+  type FakeDevice,
 } from '../../../test';
 import { buildOffer } from '../../../test/deliveries';
 import { buildRoute, mockTownSuggestions } from '../../../test/geography';
@@ -35,10 +36,6 @@ function createDevice(permission: PermissionState): FakeDevice {
 
 function getLastSearch(): unknown {
   return getRequests('get', '/deliveries').at(-1)?.params;
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 beforeEach(() => {

@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { buildUser, getRequestBodies, mockApi, renderScreen } from '../../../test';
+import { buildUser, getRequestBodies, mockApi, pressButton, renderScreen } from '../../../test';
 
 import { ChangePasswordScreen } from './ChangePasswordScreen';
 import { ChangePhoneScreen } from './ChangePhoneScreen';
@@ -11,16 +11,12 @@ function fillField(label: string, text: string): void {
   fireEvent.changeText(screen.getByLabelText(label), text);
 }
 
-function pressButton(name: string | RegExp): void {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
-
 test('saves the typical fuel cost of the chosen engine in cents', async () => {
   mockApi.onPatch('/account').reply(200, buildUser({ fuelCostCentsPerKm: 4 }));
   const { getCurrentRoute } = renderScreen(VehicleScreen);
 
   fireEvent.press(screen.getByText('Electric'));
-  pressButton('Save');
+  await pressButton('Save');
 
   await waitFor(() => expect(getCurrentRoute().name).toBe('Previous'));
   expect(getRequestBodies('patch', '/account')).toMatchObject([{ fuelCostCentsPerKm: 4 }]);
@@ -30,7 +26,7 @@ test('refuses a fuel cost above the limit without a request', async () => {
   renderScreen(VehicleScreen);
 
   fillField('Cost per km', '12');
-  pressButton('Save');
+  await pressButton('Save');
 
   expect(await screen.findByText('Enter at most €1.00 per km.')).toBeOnTheScreen();
   expect(getRequestBodies('patch', '/account')).toEqual([]);
@@ -46,7 +42,7 @@ test('keeps the new password when the current one is wrong', async () => {
 
   fillField('Current password', 'wrong');
   fillField('New password', 'another-horse-77');
-  pressButton('Save');
+  await pressButton('Save');
 
   await screen.findByText('Incorrect.');
   expect(screen.getByLabelText('New password')).toHaveDisplayValue('another-horse-77');
@@ -59,7 +55,7 @@ test('changes the phone after the password and the SMS code', async () => {
 
   fillField('New mobile number', '0698765432');
   fillField('Current password', 'correct-horse-42');
-  pressButton('Send the code');
+  await pressButton('Send the code');
   fireEvent.changeText(await screen.findByLabelText('6-digit code'), '481516');
 
   await waitFor(() => expect(getCurrentRoute().name).toBe('Previous'));
@@ -70,7 +66,7 @@ test('shares the data export as a JSON file', async () => {
   mockApi.onGet('/account/export').reply(200, { account: { firstName: 'Camille' } });
   const { device } = renderScreen(PersonalDataScreen);
 
-  pressButton(/Export my data/);
+  await pressButton(/Export my data/);
 
   await waitFor(() =>
     expect(device.sharing.shareFile).toHaveBeenCalledWith(

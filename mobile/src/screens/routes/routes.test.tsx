@@ -1,6 +1,13 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { buildPage, getRequestBodies, getRequests, mockApi, renderScreen } from '../../../test';
+import {
+  buildPage,
+  getRequestBodies,
+  getRequests,
+  mockApi,
+  pressButton,
+  renderScreen,
+} from '../../../test';
 import { buildRoute, mockTownSuggestions } from '../../../test/geography';
 import * as announcement from '../../components/ui/useAnnouncement';
 
@@ -12,10 +19,6 @@ function mockRoutes(count: number) {
     buildRoute({ id: `route-${index + 1}` }),
   );
   mockApi.onGet('/routes').reply(200, buildPage(routes));
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 beforeEach(() => {

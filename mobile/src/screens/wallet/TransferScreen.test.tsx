@@ -1,16 +1,18 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { getRequestBodies, getRequests, goOffline, mockApi, renderScreen } from '../../../test';
+import {
+  getRequestBodies,
+  getRequests,
+  goOffline,
+  mockApi,
+  pressButton,
+  renderScreen,
+} from '../../../test';
 import { buildWallet, buildWithdrawal } from '../../../test/walletRecords';
 
 import { TransferScreen } from './TransferScreen';
 
 const WITHDRAWALS_PATH = '/wallet/withdrawals';
-
-async function pressButton(name: string): Promise<void> {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
 
 async function submitAmount(text: string): Promise<void> {
   fireEvent.changeText(await screen.findByLabelText('Amount'), text);
