@@ -32,6 +32,27 @@ test('fills the town when the postal code has only one', async () => {
   await waitFor(() => expect(screen.getByLabelText('Town')).toHaveDisplayValue('Sautron'));
 });
 
+test('leaves the town empty when its field is focused before the suggestions load', async () => {
+  renderWithProviders(<AddressForm />);
+  await typePostalCode('44880');
+
+  fireEvent(screen.getByLabelText('Town'), 'focus');
+
+  expect(await screen.findByRole('button', { name: 'Sautron' })).toBeOnTheScreen();
+  expect(screen.getByLabelText('Town')).toHaveDisplayValue('');
+});
+
+test('fills the town when its field loses focus while empty', async () => {
+  renderWithProviders(<AddressForm />);
+  fireEvent(await screen.findByLabelText('Town'), 'focus');
+  await typePostalCode('44880');
+  await screen.findByRole('button', { name: 'Sautron' });
+
+  fireEvent(screen.getByLabelText('Town'), 'blur');
+
+  expect(screen.getByLabelText('Town')).toHaveDisplayValue('Sautron');
+});
+
 test('offers the towns when the postal code has several', async () => {
   renderWithProviders(<AddressForm />);
   await typePostalCode('44360');

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactElement, useEffectEvent, useLayoutEffect, useState } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -73,9 +73,12 @@ export function AddressFields<Values extends FieldValues, Output = Values>({
   const fillEmptyTown = useEffectEvent((townName: string) => {
     if (townField.value === '') townField.onChange(townName);
   });
-  useEffect(() => {
-    if (onlyTownName) fillEmptyTown(onlyTownName);
-  }, [onlyTownName, postalCode]);
+  // The next keystroke would be appended to a name written into the focused field. A layout
+  // effect renders the name before another focus event can arrive.
+  const [isTownFocused, setIsTownFocused] = useState(false);
+  useLayoutEffect(() => {
+    if (onlyTownName && !isTownFocused) fillEmptyTown(onlyTownName);
+  }, [onlyTownName, postalCode, isTownFocused]);
 
   function changePostalCode(text: string) {
     const digits = text.replace(/\D/g, '').slice(0, POSTAL_CODE_LENGTH);
@@ -92,6 +95,11 @@ export function AddressFields<Values extends FieldValues, Output = Values>({
       changePostalCode(`0${postalCode}`);
     }
     postalCodeField.onBlur();
+  }
+
+  function blurTown() {
+    setIsTownFocused(false);
+    townField.onBlur();
   }
 
   function selectTown(suggestion: TownSuggestion) {
@@ -136,7 +144,8 @@ export function AddressFields<Values extends FieldValues, Output = Values>({
               value={townField.value}
               invalid={townError !== undefined}
               onChangeText={townField.onChange}
-              onBlur={townField.onBlur}
+              onFocus={() => setIsTownFocused(true)}
+              onBlur={blurTown}
               maxLength={MAX_TOWN_LENGTH}
               autoCapitalize="words"
               autoCorrect={false}
