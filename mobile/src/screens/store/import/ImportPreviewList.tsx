@@ -15,30 +15,34 @@ import { formatMoney } from '../../../utils/money';
 
 import { ImportSummary } from './ImportSummary';
 
-function buildErrorRows(t: TFunction, { rowErrors }: ImportPreview): ListRowProps[] {
-  return rowErrors.map(({ row, column, value, message }) => ({
+type RowError = ImportPreview['rowErrors'][number];
+type PreviewOrder = ImportPreview['orders'][number];
+
+function describeError(t: TFunction, { row, column, value, message }: RowError): ListRowProps {
+  return {
     icon: CircleAlert,
     tone: 'error',
     title: [t('orderImport.row', { row }), column].filter(Boolean).join(' · '),
     subtitle: value ? `${t('orderImport.cellValue', { value })}\n${message}` : message,
-  }));
+  };
 }
 
-function buildOrderRows(t: TFunction, { orders, timeZone }: ImportPreview): ListRowProps[] {
-  return orders.map((order) => ({
+function describeOrder(t: TFunction, order: PreviewOrder, timeZone: string): ListRowProps {
+  return {
     title: `${order.orderRef} · ${order.recipientName}`,
     subtitle: [
       formatWindow(order.windowStart, order.windowEnd, timeZone),
       `${formatTown(order)} · ${t('deliveries.bags', { count: order.bags })}`,
     ].join('\n'),
     value: formatMoney(order.tipCents),
-  }));
+  };
 }
 
 /** The file's errors if it has any, else its orders. */
 export function ImportPreviewList({ preview }: { preview: ImportPreview }): ReactElement {
   const { t } = useTranslation();
-  const rows = preview.errorCount > 0 ? buildErrorRows(t, preview) : buildOrderRows(t, preview);
+  const rows: (RowError | PreviewOrder)[] =
+    preview.errorCount > 0 ? preview.rowErrors : preview.orders;
 
   return (
     <FlashList
@@ -46,7 +50,11 @@ export function ImportPreviewList({ preview }: { preview: ImportPreview }): Reac
       ListHeaderComponent={<ImportSummary preview={preview} />}
       renderItem={({ item, index }) => (
         <RowGroupItem isFirst={index === 0} isLast={index === rows.length - 1}>
-          <ListRow {...item} />
+          <ListRow
+            {...('message' in item
+              ? describeError(t, item)
+              : describeOrder(t, item, preview.timeZone))}
+          />
         </RowGroupItem>
       )}
       contentContainerStyle={styles.content}
