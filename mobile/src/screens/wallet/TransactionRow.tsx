@@ -4,19 +4,25 @@ import Gift from 'lucide-react-native/icons/gift';
 import Headset from 'lucide-react-native/icons/headset';
 import Landmark from 'lucide-react-native/icons/landmark';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { ListRow, Pill, Text } from '../../components/ui';
 import type { ListRowProps } from '../../components/ui/ListRow';
 import { useCacheTransaction, type Transaction } from '../../hooks/queries/wallet';
-import { formatDateTime, formatDay } from '../../utils/dates';
+import { formatDateTime } from '../../utils/dates';
 import { formatSignedMoney } from '../../utils/money';
 
 import { getTransferStatus, TRANSFER_APPEARANCES } from './transferStatus';
 
-function describeTransaction(transaction: Transaction, t: TFunction): ListRowProps {
+type TransactionRowProps = {
+  transaction: Transaction;
+  /** The formatted day of `transaction`. As a prop, it updates the memoized row after midnight. */
+  day: string;
+};
+
+function describeTransaction(transaction: Transaction, day: string, t: TFunction): ListRowProps {
   const { createdAt, referredName } = transaction;
   switch (transaction.type) {
     case 'tip':
@@ -24,21 +30,21 @@ function describeTransaction(transaction: Transaction, t: TFunction): ListRowPro
         icon: ShoppingBag,
         tone: 'success',
         title: transaction.storeName ?? t('wallet.rows.tip'),
-        subtitle: `${t('wallet.rows.tip')} · ${formatDay(createdAt)}`,
+        subtitle: `${t('wallet.rows.tip')} · ${day}`,
       };
     case 'referral_bonus':
       return {
         icon: Gift,
         tone: 'accent',
         title: t('wallet.rows.bonus'),
-        subtitle: [referredName, formatDay(createdAt)].filter(Boolean).join(' · '),
+        subtitle: [referredName, day].filter(Boolean).join(' · '),
       };
     case 'adjustment':
       return {
         icon: Headset,
         tone: 'primary',
         title: t('wallet.rows.adjustment'),
-        subtitle: [transaction.reason, formatDay(createdAt)].filter(Boolean).join(' · '),
+        subtitle: [transaction.reason, day].filter(Boolean).join(' · '),
       };
     case 'withdrawal':
       return {
@@ -50,11 +56,14 @@ function describeTransaction(transaction: Transaction, t: TFunction): ListRowPro
   }
 }
 
-export function TransactionRow({ transaction }: { transaction: Transaction }): ReactElement {
+export const TransactionRow = memo(function TransactionRow({
+  transaction,
+  day,
+}: TransactionRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const cacheTransaction = useCacheTransaction();
-  const description = describeTransaction(transaction, t);
+  const description = describeTransaction(transaction, day, t);
   const amount = formatSignedMoney(transaction.amountCents);
 
   if (transaction.type !== 'withdrawal') {
@@ -88,6 +97,6 @@ export function TransactionRow({ transaction }: { transaction: Transaction }): R
       }}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({ refundedAmount: { textDecorationLine: 'line-through' } });

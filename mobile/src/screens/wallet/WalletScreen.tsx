@@ -18,6 +18,7 @@ import {
 } from '../../components/ui';
 import { radius, spacing } from '../../constants/theme';
 import { useTransactions, useWallet } from '../../hooks/queries/wallet';
+import { formatDay } from '../../utils/dates';
 
 import { BalanceCard } from './BalanceCard';
 import { TransactionRow } from './TransactionRow';
@@ -67,7 +68,10 @@ export function WalletScreen(): ReactElement {
           <>
             {item.isFirst && <SectionTitle title={item.groupTitle} style={styles.groupTitle} />}
             <RowGroupItem isFirst={item.isFirst} isLast={item.isLast}>
-              <TransactionRow transaction={item.transaction} />
+              <TransactionRow
+                transaction={item.transaction}
+                day={formatDay(item.transaction.createdAt)}
+              />
             </RowGroupItem>
           </>
         )}

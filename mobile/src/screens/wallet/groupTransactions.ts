@@ -12,8 +12,7 @@ export type GroupedTransaction = {
   isLast: boolean;
 };
 
-function getGroupTitle(date: string, today: string): string {
-  const monday = toPlainDate(startOfISOWeek(toLocalDate(today)));
+function getGroupTitle(date: string, monday: string): string {
   if (date >= monday) return i18n.t('wallet.groups.thisWeek');
   const month = formatMonth(date);
   return month.charAt(0).toUpperCase() + month.slice(1);
@@ -21,10 +20,10 @@ function getGroupTitle(date: string, today: string): string {
 
 /** Groups `transactions`, which are newest first, into the current week and then months. */
 export function groupTransactions(transactions: readonly Transaction[]): GroupedTransaction[] {
-  const today = getToday();
+  const monday = toPlainDate(startOfISOWeek(toLocalDate(getToday())));
   const rows = transactions.map((transaction) => ({
     transaction,
-    groupTitle: getGroupTitle(toWallClock(transaction.createdAt).date, today),
+    groupTitle: getGroupTitle(toWallClock(transaction.createdAt).date, monday),
   }));
   return rows.map((row, index) => ({
     ...row,
