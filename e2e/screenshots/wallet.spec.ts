@@ -4,6 +4,7 @@ import {
   type App,
   capture,
   createDeliverer,
+  dropResponses,
   expect,
   failRequests,
   holdRequests,
@@ -83,6 +84,23 @@ test('transfer', async ({ openApp, t }) => {
   await app.getButton(t('wallet.transfer.confirmation.action')).click();
   await expect(app.getByText(t('wallet.status.pending.title'))).toBeVisible();
   await capture(app, 'transfer-pending');
+});
+
+test('transfer reopened after a lost response', async ({ openApp, t }) => {
+  const account = await createPaidDeliverer(1240);
+  await addBankAccount(account);
+  const app = await openApp({ account });
+  await openWalletTab(app, t);
+  await app.getButton(t('wallet.transfer.open')).click();
+  await app.getByLabel(t('wallet.transfer.amount'), { exact: true }).fill('5');
+  await dropResponses(app, 'POST /wallet/withdrawals');
+  await app.getButton(t('common.continue')).click();
+  await app.getButton(t('wallet.transfer.confirmation.action')).click();
+  await expect(app.getByRole('alert').first()).toBeVisible();
+
+  await app.getButton(t('common.back')).click();
+  await app.getButton(t('wallet.transfer.open')).click();
+  await capture(app, 'transfer-unconfirmed');
 });
 
 test('saved bank account, then offline', async ({ openApp, t }) => {

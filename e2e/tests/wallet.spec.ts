@@ -36,9 +36,32 @@ test('retrying after a lost response creates one transfer', async ({ openApp }) 
   await app.getByLabel('Amount').fill('5');
   const restoreResponses = await dropResponses(app, 'POST /wallet/withdrawals');
   await confirmTransfer(app);
-  await expect(app.getByText(/We could not confirm this transfer/)).toBeVisible();
+  await expect(app.getByText(/We could not confirm your transfer of €5.00/)).toBeVisible();
   restoreResponses();
 
+  await confirmTransfer(app);
+  await app.getButton('Done').click();
+
+  await expect(app.getByTestId('balance')).toHaveText('€7.40');
+  await expect(app.getButton(/Bank transfer/)).toHaveCount(1);
+});
+
+test('retrying in a reopened form after a lost response creates one transfer', async ({
+  openApp,
+}) => {
+  const account = await createPaidDeliverer(1240);
+  await addBankAccount(account);
+  const app = await openApp({ account });
+  await openTransfer(app);
+  await app.getByLabel('Amount').fill('5');
+  const restoreResponses = await dropResponses(app, 'POST /wallet/withdrawals');
+  await confirmTransfer(app);
+  await expect(app.getByText(/We could not confirm your transfer of €5.00/)).toBeVisible();
+  restoreResponses();
+  await app.getButton('Back').click();
+
+  await app.getButton('Transfer').click();
+  await app.getByLabel('Amount').fill('5');
   await confirmTransfer(app);
   await app.getButton('Done').click();
 

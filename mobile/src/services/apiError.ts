@@ -34,6 +34,11 @@ export class ApiError extends Error {
   get isUnreachable(): boolean {
     return this.code === 'unreachable';
   }
+
+  /** Whether the server may have committed the request although it failed. */
+  get isOutcomeUnknown(): boolean {
+    return this.isUnreachable || (this.status ?? 0) >= 500;
+  }
 }
 
 export function convertAxiosError({ response }: AxiosError): ApiError {

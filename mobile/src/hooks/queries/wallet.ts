@@ -1,6 +1,9 @@
 import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useState } from 'react';
 
 import { api, type Page, type Schema } from '../../services/api';
+import { ApiError } from '../../services/apiError';
+import { useAccountPreference } from '../useAccountPreference';
 import { useApiMutation, type ApiMutation } from '../useApiMutation';
 import { useApiQuery } from '../useApiQuery';
 import { usePagedQuery, type PagedQueryResult } from '../usePagedQuery';
@@ -9,7 +12,16 @@ export type Wallet = Schema<'Wallet'>;
 export type BankAccount = Schema<'BankAccount'>;
 export type Transaction = Schema<'WalletTransaction'>;
 
+type WithdrawalAttempt = { amountCents: number; idempotencyKey: string; expiresAt: number };
+
+type Withdrawal = ApiMutation<Transaction, Schema<'WithdrawalRequest'>> & {
+  /** The amount of the last withdrawal, while its outcome is unknown. */
+  unconfirmedCents: number | undefined;
+};
+
 const WALLET_KEY = ['wallet', 'summary'] as const;
+/** Must be shorter than the 7 days for which the server keeps an idempotency key. */
+const ATTEMPT_LIFETIME_MS = 24 * 60 * 60 * 1000;
 
 function getTransactionKey(transactionId: string): ['wallet', 'transaction', string] {
   return ['wallet', 'transaction', transactionId];
@@ -59,11 +71,39 @@ export function useSaveBankAccount(): ApiMutation<BankAccount, Schema<'SaveBankA
   });
 }
 
-export function useWithdrawal(): ApiMutation<Transaction, Schema<'WithdrawalRequest'>> {
+/**
+ * Stores each attempt until its outcome is known, so that a retry of its amount repeats its
+ * idempotency key, also after the form is closed or the app restarts.
+ */
+export function useWithdrawal(): Withdrawal {
   const cacheTransaction = useCacheTransaction();
-  return useApiMutation({
-    mutationFn: (body, idempotencyKey) => api.post('/wallet/withdrawals', { body, idempotencyKey }),
-    onSuccess: (transaction) => cacheTransaction(transaction),
+  const [storedAttempt, storeAttempt] = useAccountPreference<WithdrawalAttempt>('withdrawal');
+  const [mountedAt] = useState(Date.now);
+  const unconfirmed = storedAttempt && storedAttempt.expiresAt > mountedAt ? storedAttempt : null;
+
+  const mutation = useApiMutation({
+    async mutationFn(body: Schema<'WithdrawalRequest'>, newKey) {
+      const attempt =
+        unconfirmed?.amountCents === body.amountCents
+          ? unconfirmed
+          : { ...body, idempotencyKey: newKey, expiresAt: Date.now() + ATTEMPT_LIFETIME_MS };
+      storeAttempt(attempt);
+      try {
+        return await api.post('/wallet/withdrawals', {
+          body,
+          idempotencyKey: attempt.idempotencyKey,
+        });
+      } catch (error) {
+        // A refusal says nothing about the outcome of an earlier attempt.
+        if (error instanceof ApiError && !error.isOutcomeUnknown) storeAttempt(unconfirmed);
+        throw error;
+      }
+    },
+    onSuccess(transaction) {
+      storeAttempt(null);
+      cacheTransaction(transaction);
+    },
     invalidates: ['wallet', 'account'],
   });
+  return { ...mutation, unconfirmedCents: unconfirmed?.amountCents };
 }

@@ -20,8 +20,7 @@ export function TransferForm(props: TransferOptions): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOffline = useIsOffline();
-  const { form, submit, isSending } = useTransferForm(props);
-  const error = form.formState.errors.root?.message;
+  const { form, submit, isSending, error } = useTransferForm(props);
 
   return (
     <Screen

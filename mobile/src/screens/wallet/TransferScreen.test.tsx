@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import {
+  buildUser,
   getRequestBodies,
   getRequests,
   goOffline,
@@ -9,17 +10,38 @@ import {
   renderScreen,
 } from '../../../test';
 import { buildWallet, buildWithdrawal } from '../../../test/walletRecords';
+import { activateAccountStorage } from '../../services/accountStorage';
 
 import { TransferScreen } from './TransferScreen';
 
 const WITHDRAWALS_PATH = '/wallet/withdrawals';
+const UNCONFIRMED_WARNING = /We could not confirm your transfer of €5.00/;
 
 async function submitAmount(text: string): Promise<void> {
   fireEvent.changeText(await screen.findByLabelText('Amount'), text);
   await pressButton('Continue');
 }
 
-beforeEach(() => {
+async function sendTransfer(text: string): Promise<void> {
+  await submitAmount(text);
+  await pressButton('Confirm the transfer');
+}
+
+/** Mounts the screen with a new query cache, as a restart of the app does. */
+function restartApp(): void {
+  screen.unmount();
+  renderScreen(TransferScreen);
+}
+
+function countIdempotencyKeys(): number {
+  const requests = getRequests('post', WITHDRAWALS_PATH);
+  return new Set(requests.map(({ headers }): unknown => headers?.['Idempotency-Key'])).size;
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+beforeEach(async () => {
+  await activateAccountStorage(buildUser().id);
   mockApi.onGet('/wallet').reply(200, buildWallet({ balanceCents: 1240 }));
   mockApi.onPost(WITHDRAWALS_PATH).reply(201, buildWithdrawal());
 });
@@ -107,6 +129,64 @@ test('repeats the idempotency key when a lost response has emptied the balance',
   );
   expect(firstKey).toEqual(expect.any(String));
   expect(secondKey).toBe(firstKey);
+});
+
+describe('after a lost response', () => {
+  beforeEach(async () => {
+    mockApi.onPost(WITHDRAWALS_PATH).reply(502);
+    renderScreen(TransferScreen);
+    await sendTransfer('5');
+    await screen.findByText(UNCONFIRMED_WARNING);
+    mockApi.onPost(WITHDRAWALS_PATH).reply(201, buildWithdrawal());
+  });
+
+  test('shows the warning again after a restart', async () => {
+    restartApp();
+
+    expect(await screen.findByText(UNCONFIRMED_WARNING)).toBeOnTheScreen();
+  });
+
+  test('repeats the idempotency key after a restart', async () => {
+    restartApp();
+
+    await sendTransfer('5');
+
+    expect(getRequests('post', WITHDRAWALS_PATH)).toHaveLength(2);
+    expect(countIdempotencyKeys()).toBe(1);
+  });
+
+  test('keeps the warning when another amount is refused', async () => {
+    mockApi.onPost(WITHDRAWALS_PATH).reply(409, { code: 'insufficient_balance', message: 'No.' });
+    await sendTransfer('9');
+
+    restartApp();
+
+    expect(await screen.findByText(UNCONFIRMED_WARNING)).toBeOnTheScreen();
+  });
+
+  test('uses a new key for another amount', async () => {
+    await sendTransfer('6');
+
+    expect(countIdempotencyKeys()).toBe(2);
+  });
+
+  test('uses a new key for the same amount once the retry has succeeded', async () => {
+    await sendTransfer('5');
+    restartApp();
+
+    await sendTransfer('5');
+
+    expect(countIdempotencyKeys()).toBe(2);
+  });
+
+  test('uses a new key for the same amount after 24 hours', async () => {
+    jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 25 * 60 * 60 * 1000);
+    restartApp();
+
+    await sendTransfer('5');
+
+    expect(countIdempotencyKeys()).toBe(2);
+  });
 });
 
 test("shows the server's refusal", async () => {

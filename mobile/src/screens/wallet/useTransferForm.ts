@@ -26,12 +26,9 @@ type TransferFormState = {
   form: UseFormReturn<z.input<typeof schema>, unknown, z.output<typeof schema>>;
   submit: () => Promise<void>;
   isSending: boolean;
+  /** The error that belongs to no field, or the warning about an unconfirmed transfer. */
+  error: string | undefined;
 };
-
-/** Whether the server may have committed the request although it failed. */
-function isOutcomeUnknown(error: ApiError): boolean {
-  return error.isUnreachable || (error.status ?? 0) >= 500;
-}
 
 export function useTransferForm({
   balanceCents,
@@ -42,23 +39,17 @@ export function useTransferForm({
   const dialog = useDialog();
   const { haptics } = useDevice();
   const withdrawal = useWithdrawal();
+  const { unconfirmedCents } = withdrawal;
   const form = useForm({ resolver: zodResolver(schema), defaultValues: { amount: '' } });
   const isConfirming = useRef(false);
 
   function showError(error: ApiError): void {
-    if (isOutcomeUnknown(error)) {
-      form.setError('root', { message: t('wallet.transfer.unconfirmed') });
-    } else {
-      setFormErrors(form, error, { amountCents: 'amount' });
-    }
+    if (!error.isOutcomeUnknown) setFormErrors(form, error, { amountCents: 'amount' });
   }
 
   async function confirmTransfer(amountCents: number): Promise<void> {
     // A retry repeats its idempotency key, and the balance may already show its debit.
-    const isRetry =
-      withdrawal.error !== null &&
-      isOutcomeUnknown(withdrawal.error) &&
-      withdrawal.variables?.amountCents === amountCents;
+    const isRetry = amountCents === unconfirmedCents;
     if (amountCents > balanceCents && !isRetry) {
       const message = t('wallet.transfer.aboveBalance', { amount: formatMoney(balanceCents) });
       form.setError('amount', { message }, { shouldFocus: true });
@@ -96,5 +87,10 @@ export function useTransferForm({
     isConfirming.current = false;
   }
 
-  return { form, submit, isSending: withdrawal.isPending };
+  const isSending = withdrawal.isPending;
+  const warning =
+    unconfirmedCents && !isSending
+      ? t('wallet.transfer.unconfirmed', { amount: formatMoney(unconfirmedCents) })
+      : undefined;
+  return { form, submit, isSending, error: form.formState.errors.root?.message ?? warning };
 }
