@@ -105,10 +105,14 @@ _statement_timeout_seconds = env.int("STATEMENT_TIMEOUT_SECONDS", default=0)  # 
 DATABASES: dict[str, dict[str, Any]] = {
     "default": {
         **_database,
+        "ENGINE": "config.postgresql",
         "CONN_MAX_AGE": 600,
         "CONN_HEALTH_CHECKS": True,
         "OPTIONS": {
             "connect_timeout": 5,
+            # PostgreSQL plans a frequent query once a connection, not once a request.
+            "server_side_binding": True,
+            "prepare_threshold": 5,
             "options": f"-c statement_timeout={_statement_timeout_seconds}s",
             **_database.get("OPTIONS", {}),
         },
@@ -150,6 +154,7 @@ REST_FRAMEWORK = {
     "DEFAULT_RENDERER_CLASSES": ["cabas.api.formats.JsonRenderer"],
     "DEFAULT_CONTENT_NEGOTIATION_CLASS": "cabas.api.formats.JsonNegotiation",
     "DEFAULT_SCHEMA_CLASS": "cabas.api.schema.ApiSchema",
+    "DATETIME_FORMAT": None,  # The renderer writes times, in UTC.
     "EXCEPTION_HANDLER": "cabas.api.exceptions.handle_exception",
     "NUM_PROXIES": TRUSTED_PROXY_COUNT,
     "TEST_REQUEST_DEFAULT_FORMAT": "json",

@@ -25,12 +25,10 @@ def authenticate_token(token: str) -> AuthToken | None:
     """Return the unexpired session of `token` with its user, and record the use."""
     now = timezone.now()
     try:
-        auth_token = AuthToken.objects.select_related("user").get(
-            digest=_hash_token(token), last_used_at__gt=now - TOKEN_IDLE_LIFETIME
-        )
+        auth_token = AuthToken.objects.select_related("user").get(digest=_hash_token(token))
     except AuthToken.DoesNotExist:
         return None
-    if auth_token.user.is_closed:
+    if auth_token.last_used_at <= now - TOKEN_IDLE_LIFETIME or auth_token.user.is_closed:
         return None
     if auth_token.last_used_at < now - LAST_USE_RESOLUTION:
         AuthToken.objects.filter(id=auth_token.id).update(last_used_at=now)

@@ -4,9 +4,11 @@ from collections.abc import Iterable, Mapping
 from functools import lru_cache
 from typing import IO, Any
 
-from djangorestframework_camel_case.util import camelize, underscoreize
+import orjson
+from djangorestframework_camel_case.util import camel_to_underscore, camelize, underscoreize
 from rest_framework import negotiation, parsers, renderers
 from rest_framework.request import Request
+from rest_framework.utils.encoders import JSONEncoder
 
 from cabas.core.errors import MalformedBodyError
 
@@ -17,6 +19,11 @@ CONTAINERS = (dict, list)
 def camelize_name(name: str) -> str:
     [camel_case_name] = camelize({name: None})
     return str(camel_case_name)
+
+
+@lru_cache(maxsize=256)
+def underscoreize_name(name: str) -> str:
+    return str(camel_to_underscore(name))
 
 
 def camelize_keys(data: Any) -> Any:
@@ -31,9 +38,14 @@ def camelize_keys(data: Any) -> Any:
     return data
 
 
+def encode_json(data: Any) -> bytes:
+    """DRF's encoder converts the types that orjson lacks, such as lazy translations."""
+    return orjson.dumps(data, default=JSONEncoder().default, option=orjson.OPT_UTC_Z)
+
+
 class JsonRenderer(renderers.JSONRenderer):
     def render(self, data: Any, *args: Any, **kwargs: Any) -> bytes:
-        return super().render(camelize_keys(data), *args, **kwargs)
+        return b"" if data is None else encode_json(camelize_keys(data))
 
 
 class JsonParser(parsers.JSONParser):

@@ -7,7 +7,6 @@ from typing import Any, cast
 from django.core.exceptions import ValidationError
 from django.db import DataError
 from django.db.models import QuerySet
-from djangorestframework_camel_case.util import underscoreize
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.serializers import BaseSerializer
@@ -15,6 +14,7 @@ from rest_framework.views import APIView
 
 from cabas.accounts.errors import PhoneNotVerifiedError
 from cabas.accounts.models import Role, User, UserStatus
+from cabas.api.formats import underscoreize_name
 from cabas.core import idempotency
 from cabas.core.errors import ForbiddenError, InvalidInputError, PayloadTooLargeError
 from cabas.core.idempotency import CreatedModel
@@ -44,9 +44,9 @@ class BaseView(APIView):
         return self._validate(serializer_class(data=self.request.data, **options))
 
     def validate_query(self, serializer_class: SerializerClass) -> dict[str, Any]:
-        return self._validate(
-            serializer_class(data=underscoreize(self.request.query_params.dict()))
-        )
+        parameters = self.request.query_params.items()
+        query = {underscoreize_name(name): value for name, value in parameters}
+        return self._validate(serializer_class(data=query))
 
     def _validate(self, serializer: BaseSerializer[Any]) -> dict[str, Any]:
         serializer.is_valid(raise_exception=True)
@@ -130,10 +130,10 @@ class StoreView(AuthenticatedView):
 
     @cached_property
     def store(self) -> Store:
-        store = Store.objects.filter(staff_members__user=self.user).first()
-        if store is None:
-            raise ForbiddenError
-        return store
+        try:
+            return Store.objects.get(staff_members__user=self.user)
+        except Store.DoesNotExist as error:
+            raise ForbiddenError from error
 
 
 class AgentView(AuthenticatedView):

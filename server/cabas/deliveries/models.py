@@ -125,10 +125,10 @@ class Delivery(UuidModel):
             ),
         ]
         indexes = [
+            # A prepared plan cannot use an index whose condition compares with a query parameter.
             models.Index(
-                fields=["store", "window_end"],
-                include=["id", "window_start", "approximate_lat", "approximate_lon", "tip_cents"],
-                condition=Q(status=DeliveryStatus.OPEN),
+                fields=["store", "status", "window_end"],
+                condition=Q(ended_at=None),
                 name="delivery_search",
             ),
             models.Index(

@@ -26,9 +26,8 @@ class PathKm(Func):
 
     output_field = FloatField()
     leg_angle = (
-        "2 * asin(sqrt(least(1, sin(radians({b.lat} - {a.lat}) / 2) ^ 2"
-        " + cos(radians({a.lat})) * cos(radians({b.lat}))"
-        " * sin(radians({b.lon} - {a.lon}) / 2) ^ 2)))"
+        "2 * asin(sqrt(least(1, sin(radians({} - {}) / 2) ^ 2"
+        " + cos(radians({})) * cos(radians({})) * sin(radians({} - {}) / 2) ^ 2)))"
     )
 
     def __init__(self, *positions: Position) -> None:
@@ -38,14 +37,18 @@ class PathKm(Func):
 
     def as_sql(self, compiler: Any, *args: Any, **kwargs: Any) -> Any:
         columns = (compiler.compile(column)[0] for column in self.get_source_expressions())
+        # A coordinate is the SQL of a column, or a number that becomes a query parameter.
         points = [
-            Point(next(columns), next(columns))
-            if isinstance(position, str)
-            else Point(float(position.lat), float(position.lon))
+            (next(columns), next(columns)) if isinstance(position, str) else position
             for position in self.positions
         ]
-        angle = " + ".join(self.leg_angle.format(a=a, b=b) for a, b in pairwise(points))
-        return f"({EARTH_RADIUS_KM} * ({angle}))", ()
+        angles, parameters = [], []
+        for (lat_a, lon_a), (lat_b, lon_b) in pairwise(points):
+            operands = (lat_b, lat_a, lat_a, lat_b, lon_b, lon_a)
+            placeholders = (value if isinstance(value, str) else "%s" for value in operands)
+            angles.append(self.leg_angle.format(*placeholders))
+            parameters += [float(value) for value in operands if not isinstance(value, str)]
+        return f"({EARTH_RADIUS_KM} * ({' + '.join(angles)}))", parameters
 
 
 class WindowSuitsDeparture(Func):

@@ -4,6 +4,8 @@ from datetime import datetime
 from typing import Any, NamedTuple
 from uuid import UUID
 
+from django.db.models import F
+
 from cabas.deliveries.models import Delivery, DeliveryStatus
 from cabas.geography.distance import Point
 
@@ -45,7 +47,11 @@ class Listing(NamedTuple):
 LISTING_COLUMNS = (*(f"store__{name}" for name in ListedStore._fields), *Listing._fields[1:-1])
 
 # Built once, since cloning a queryset costs far less than resolving its columns again.
-OPEN_LISTINGS = Delivery.objects.filter(status=DeliveryStatus.OPEN).values_list(*LISTING_COLUMNS)
+OPEN_LISTINGS = (
+    Delivery.objects.filter(status=DeliveryStatus.OPEN, ended_at=None)  # Matches delivery_search.
+    .alias(store_lat=F("store__lat"), store_lon=F("store__lon"))
+    .values_list(*LISTING_COLUMNS)
+)
 
 
 def parse_listing(row: tuple[Any, ...]) -> Listing:

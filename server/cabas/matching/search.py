@@ -32,7 +32,7 @@ from cabas.matching.rules import is_on_route, widen_window
 from cabas.routes.models import Route
 from cabas.routes.schedule import list_departures
 
-STORE = "store__"
+STORE = "store_"
 DROP_OFF = "approximate_"
 CITY_POPULATION = 150_000
 CITY_TRIAL_RADIUS_KM = 1.5

@@ -37,36 +37,49 @@ SEGMENT_CONDITIONS = {
     Segment.UNDER_WAY: Q(status=DeliveryStatus.COLLECTED) | IS_AWAITING_RETURN,
     Segment.DONE: Q(ended_at__isnull=False) & ~IS_AWAITING_RETURN,
 }
+# One text value, because a pagination cursor holds a single field.
+PRIORITY = Concat(
+    Case(When(attention__isnull=False, then=Value("0")), default=Value("1")),
+    Cast("window_start", TextField()),
+    "order_ref",
+    output_field=TextField(),
+)
+LISTED_FIELDS = (
+    "store",
+    "order_ref",
+    "status",
+    "recipient_name",
+    "postal_code",
+    "town",
+    "window_start",
+    "window_end",
+    "bags",
+    "tip_cents",
+    "ended_at",
+    "returned_at",
+    "republished_at",
+    "deliverer__first_name",
+    "deliverer__vehicle_description",
+)
 
 
 def select_orders(*, store: Store) -> QuerySet[Delivery]:
-    """Return the deliveries of `store`, with `attention`, `given_stars` and `priority`."""
+    """Return the deliveries of `store`, with `attention` and `given_stars`."""
     now = timezone.now()
     starts_soon = Q(window_start__lte=now + UNBOOKED_WARNING_NOTICE)
     store_ratings = Rating.objects.filter(delivery=OuterRef("pk"), source=RatingSource.RETAILER)
-    return (
-        store.deliveries.select_related("deliverer")
-        .defer("handover_code")
-        .annotate(
-            attention=Case(
-                When(starts_soon, status=DeliveryStatus.OPEN, then=Value(Attention.NO_DELIVERER)),
-                When(starts_soon, status=DeliveryStatus.BOOKED, then=Value(Attention.NOT_READY)),
-                When(
-                    status=DeliveryStatus.COLLECTED,
-                    window_end__lt=now,
-                    then=Value(Attention.OVERDUE),
-                ),
-                When(IS_AWAITING_RETURN, then=Value(Attention.AWAITING_RETURN)),
+    return store.deliveries.select_related("deliverer").annotate(
+        attention=Case(
+            When(starts_soon, status=DeliveryStatus.OPEN, then=Value(Attention.NO_DELIVERER)),
+            When(starts_soon, status=DeliveryStatus.BOOKED, then=Value(Attention.NOT_READY)),
+            When(
+                status=DeliveryStatus.COLLECTED,
+                window_end__lt=now,
+                then=Value(Attention.OVERDUE),
             ),
-            given_stars=Subquery(store_ratings.values("stars")),
-            # One text value, because a pagination cursor holds a single field.
-            priority=Concat(
-                Case(When(attention__isnull=False, then=Value("0")), default=Value("1")),
-                Cast("window_start", TextField()),
-                "order_ref",
-                output_field=TextField(),
-            ),
-        )
+            When(IS_AWAITING_RETURN, then=Value(Attention.AWAITING_RETURN)),
+        ),
+        given_stars=Subquery(store_ratings.values("stars")),
     )
 
 
@@ -79,7 +92,8 @@ def list_orders(
     search: str = "",
 ) -> QuerySet[Delivery]:
     """Without `day`, a search or a list of all segments goes back `RECENT_PERIOD` only."""
-    orders = select_orders(store=store).filter(_build_day_condition(store, day))
+    orders = select_orders(store=store).only(*LISTED_FIELDS)
+    orders = orders.filter(_build_day_condition(store, day))
     if segment:
         orders = orders.filter(SEGMENT_CONDITIONS[segment])
     if status:
@@ -90,7 +104,7 @@ def list_orders(
         orders = orders.filter(
             Q(order_ref__icontains=word) | Q(recipient_name__unaccent__icontains=word)
         )
-    return orders
+    return orders.annotate(priority=PRIORITY) if "priority" in get_ordering(segment) else orders
 
 
 def get_ordering(segment: Segment | None) -> tuple[str, ...]:

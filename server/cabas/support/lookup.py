@@ -11,6 +11,19 @@ from cabas.core.phones import parse_mobile_phone
 from cabas.deliveries.models import Delivery
 
 MAX_DELIVERY_COUNT = 20
+LISTED_FIELDS = (
+    "created_at",
+    "order_ref",
+    "status",
+    "postal_code",
+    "town",
+    "window_start",
+    "window_end",
+    "tip_cents",
+    "store__name",
+    "store__time_zone",
+    "deliverer__first_name",
+)
 
 # "#48213", "n° 48213", "Order 48213", "Commande no. 48213"
 ORDER_REF_PREFIX = re.compile(r"^((order|commande)\s+)?(#|n[°º]|no\.|no\s)?\s*", re.IGNORECASE)
@@ -55,7 +68,7 @@ def list_user_deliveries(*, user: User) -> QuerySet[Delivery]:
 
 def _list_latest_deliveries(condition: Q, ordering: str = "-created_at") -> QuerySet[Delivery]:
     deliveries = Delivery.objects.filter(condition).select_related("store", "deliverer")
-    return deliveries.order_by(ordering)[:MAX_DELIVERY_COUNT]
+    return deliveries.only(*LISTED_FIELDS).order_by(ordering)[:MAX_DELIVERY_COUNT]
 
 
 def _parse_optional_phone(text: str) -> str | None:

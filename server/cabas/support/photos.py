@@ -1,10 +1,13 @@
 """Validation and re-encoding of chat photos. The uploaded bytes are never stored."""
 
+import subprocess
+import sys
 from io import BytesIO
 
 from django.core.files.base import ContentFile, File
-from PIL import Image, ImageOps
+from PIL import Image
 
+from cabas.support import photo_encoder
 from cabas.support.errors import (
     InvalidPhotoError,
     PhotoFileTooLargeError,
@@ -13,30 +16,36 @@ from cabas.support.errors import (
 
 MAX_PHOTO_BYTES = 10 * 1024 * 1024
 MAX_PHOTO_PIXELS = 50_000_000
-ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
-MAX_STORED_SIZE = (1600, 1600)
-JPEG_QUALITY = 82
+ENCODER_TIMEOUT_SECONDS = 20
 
 
 def reencode_photo(upload: File[bytes]) -> ContentFile[bytes]:
-    """Return `upload` as an upright JPEG within `MAX_STORED_SIZE`, without metadata."""
+    """Return `upload` as `photo_encoder` encodes it.
+
+    The encoder runs as a child process, because decoding can take more memory than a whole worker.
+    """
     if upload.size > MAX_PHOTO_BYTES:
         raise PhotoFileTooLargeError
+    content = upload.read()
+    _check_header(content)
+    encoder = subprocess.run(
+        [sys.executable, "-P", photo_encoder.__file__],
+        input=content,
+        capture_output=True,
+        timeout=ENCODER_TIMEOUT_SECONDS,
+    )
+    if encoder.returncode == photo_encoder.DECODING_ERROR_EXIT_CODE:
+        raise InvalidPhotoError
+    encoder.check_returncode()
+    return ContentFile(encoder.stdout, name="photo.jpg")
+
+
+def _check_header(content: bytes) -> None:
     try:
-        # Image.open reads the header only, so the pixel count is checked before decoding.
-        with Image.open(upload, formats=ACCEPTED_FORMATS) as image:
-            if image.width * image.height > MAX_PHOTO_PIXELS:
-                raise PhotoResolutionTooHighError
-            image.thumbnail(MAX_STORED_SIZE, reducing_gap=1)
-            upright_image = ImageOps.exif_transpose(image).convert("RGBA")
+        image = Image.open(BytesIO(content), formats=photo_encoder.ACCEPTED_FORMATS)
     except Image.DecompressionBombError as error:
         raise PhotoResolutionTooHighError from error
-    except (OSError, SyntaxError, ValueError) as error:
+    except photo_encoder.DECODING_ERRORS as error:
         raise InvalidPhotoError from error
-
-    # A new image has no metadata, and gives transparent pixels a white background.
-    canvas = Image.new("RGB", upright_image.size, "white")
-    canvas.paste(upright_image, mask=upright_image)
-    output = BytesIO()
-    canvas.save(output, "JPEG", quality=JPEG_QUALITY)
-    return ContentFile(output.getvalue(), name="photo.jpg")
+    if image.width * image.height > MAX_PHOTO_PIXELS:
+        raise PhotoResolutionTooHighError

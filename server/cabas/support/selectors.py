@@ -16,6 +16,21 @@ IS_URGENT = Q(status=ThreadStatus.OPEN, delivery__isnull=False) & (
     Q(delivery__status__in=ACTIVE_STATUSES)
     | Q(delivery__status=DeliveryStatus.FAILED, delivery__returned_at=None)
 )
+# The joined tables have 200 columns, which take longer to compile than the query takes to run.
+INBOX_FIELDS = (
+    "status",
+    "agent_unread_count",
+    *(f"user__{name}" for name in ("first_name", "role", "status", "email", "phone")),
+    "user__staff_member__store__name",
+    "assignee__first_name",
+    *(f"delivery__{name}" for name in ("order_ref", "status", "store__name")),
+    *(
+        f"last_message__{name}"
+        for name in ("client_id", "kind", "text", "photo", "reason", "created_at")
+    ),
+    "last_message__author__first_name",
+    "last_message__delivery__order_ref",
+)
 
 
 class InboxFilter(models.TextChoices):
@@ -60,7 +75,7 @@ def list_threads() -> QuerySet[Thread]:
 
 def list_inbox_threads(*, agent: User, inbox_filter: InboxFilter) -> QuerySet[Thread]:
     """Return threads with a `sort_key` that, descending, gives urgent ones first, then newest."""
-    threads = list_threads().filter(last_message__isnull=False)
+    threads = list_threads().only(*INBOX_FIELDS).filter(last_message__isnull=False)
     if inbox_filter == InboxFilter.RESOLVED:
         return threads.filter(status=ThreadStatus.RESOLVED).annotate(sort_key=F("updated_at"))
     if inbox_filter == InboxFilter.MINE:

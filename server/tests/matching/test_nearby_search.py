@@ -1,10 +1,11 @@
+import json
 from datetime import timedelta
 
 import pytest
 from django.utils import timezone
 
 from cabas.api.deliverer.search import DeliveryOfferSerializer
-from cabas.api.formats import camelize_keys
+from cabas.api.formats import JsonRenderer
 from cabas.geography.distance import Point
 from cabas.matching.offers import estimate_nearby_offer
 from tests.deliveries.factories import DeliveryFactory
@@ -123,7 +124,7 @@ def test_row_equals_the_output_of_the_documented_serializer(deliverer, deliverer
 
     [row] = deliverer_client.get("/deliveries", NANTES).json()["results"]
 
-    assert row == camelize_keys(DeliveryOfferSerializer(delivery).data)
+    assert row == json.loads(JsonRenderer().render(DeliveryOfferSerializer(delivery).data))
 
 
 def test_results_do_not_depend_on_the_exact_drop_off(deliverer_client):

@@ -1,5 +1,6 @@
 """A delivery as the deliverer `context["viewer"]` may see it."""
 
+from functools import cached_property
 from typing import Any
 
 from drf_spectacular.utils import extend_schema_field
@@ -110,7 +111,14 @@ class DelivererDeliverySerializer(DeliverySummarySerializer):
 
     @extend_schema_field(BookingSerializer(allow_null=True))
     def get_booking(self, delivery: Delivery) -> dict[str, Any] | None:
-        return BookingSerializer(delivery).data if self.is_booked_by_viewer(delivery) else None
+        if not self.is_booked_by_viewer(delivery):
+            return None
+        return self.booking_serializer.to_representation(delivery)
+
+    @cached_property
+    def booking_serializer(self) -> BookingSerializer:
+        """One for all rows of a list, since building its fields costs more than a row."""
+        return BookingSerializer()
 
     def get_pickup_token(self, delivery: Delivery) -> str | None:
         if self.is_booked_by_viewer(delivery) and delivery.status in AWAITING_PICKUP_STATUSES:

@@ -1,9 +1,8 @@
 from copy import copy
-from datetime import tzinfo
 from typing import Any
 
+import orjson
 from django.urls import path
-from django.utils import timezone
 from drf_spectacular.utils import extend_schema
 from rest_framework import serializers
 from rest_framework.request import Request
@@ -11,6 +10,7 @@ from rest_framework.response import Response
 from rest_framework.utils.urls import replace_query_param
 
 from cabas.api.deliverer.delivery_summary import DeliverySummarySerializer, OfferSerializer
+from cabas.api.formats import encode_json
 from cabas.api.views import DelivererView
 from cabas.core.fields import FiniteFloatField, LatitudeField, LongitudeField, UtcDateTimeField
 from cabas.geography.distance import Point
@@ -68,21 +68,34 @@ class DeliveryOfferSerializer(DeliverySummarySerializer):
     offer = OfferSerializer()
 
 
-def serialize_offer(listing: Listing, offer: Offer, time_zone: tzinfo) -> dict[str, Any]:
-    """Build what `DeliveryOfferSerializer` describes, without its per-field overhead."""
+def serialize_offer(listing: Listing, offer: Offer) -> dict[str, Any]:
+    """Build the JSON that `DeliveryOfferSerializer` describes, without its per-field overhead."""
+    store = listing.store
     return {
-        "id": str(listing.id),
+        "id": listing.id,
         "status": listing.status,
-        "store": {**listing.store._asdict(), "id": str(listing.store.id)},
-        "postal_code": listing.postal_code,
+        "store": {
+            "id": store.id,
+            "name": store.name,
+            "category": store.category,
+            "lat": store.lat,
+            "lon": store.lon,
+            "timeZone": store.time_zone,
+        },
+        "postalCode": listing.postal_code,
         "town": listing.town,
-        "window_start": listing.window_start.astimezone(time_zone).isoformat(),
-        "window_end": listing.window_end.astimezone(time_zone).isoformat(),
+        "windowStart": listing.window_start,
+        "windowEnd": listing.window_end,
         "bags": listing.bags,
-        "weight_class": listing.weight_class,
-        "tip_cents": listing.tip_cents,
-        "requires_age_check": listing.requires_age_check,
-        "offer": offer._asdict(),
+        "weightClass": listing.weight_class,
+        "tipCents": listing.tip_cents,
+        "requiresAgeCheck": listing.requires_age_check,
+        "offer": {
+            "storeDistanceKm": offer.store_distance_km,
+            "extraKm": offer.extra_km,
+            "extraMinutes": offer.extra_minutes,
+            "netGainCents": offer.net_gain_cents,
+        },
     }
 
 
@@ -105,8 +118,8 @@ class DeliverySearchView(DelivererView):
             page = search_nearby(
                 user=self.user, origin=get_origin(query), radius_km=query["radius"], options=options
             )
-        time_zone = timezone.get_current_timezone()
-        results = [serialize_offer(listing, offer, time_zone) for listing, offer in page.offers]
+        rows = [serialize_offer(listing, offer) for listing, offer in page.offers]
+        results = orjson.Fragment(encode_json(rows))  # The renderer does not visit their keys.
         return Response({"results": results, "next": self.build_next_url(page.next_cursor)})
 
     def build_next_url(self, cursor: Cursor | None) -> str | None:
