@@ -24,3 +24,4 @@ def when_ready(arbiter: object) -> None:
     # A collection in a worker would write to these objects, and so copy their pages.
     gc.collect()
     gc.freeze()
+    gc.set_threshold(10_000)  # At the default of 700, one request in four runs a collection.

@@ -1,12 +1,13 @@
 """Base views. The base class that a view extends decides which roles can call it."""
 
 from collections.abc import Callable, Iterable
-from functools import cached_property
+from functools import cache, cached_property
 from typing import Any, cast
 
 from django.core.exceptions import ValidationError
 from django.db import DataError
 from django.db.models import QuerySet
+from django.utils.translation import get_language
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.serializers import BaseSerializer
@@ -22,6 +23,12 @@ from cabas.core.pagination import CursorPagination
 from cabas.stores.models import Store
 
 SerializerClass = type[BaseSerializer[Any]]
+
+
+@cache
+def _get_query_serializer(serializer_class: SerializerClass, language: str) -> BaseSerializer[Any]:
+    """Build the fields once. Their messages keep the `language` in which they are first read."""
+    return serializer_class()
 
 
 class BaseView(APIView):
@@ -41,16 +48,14 @@ class BaseView(APIView):
         return response
 
     def validate_body(self, serializer_class: SerializerClass, **options: Any) -> dict[str, Any]:
-        return self._validate(serializer_class(data=self.request.data, **options))
+        serializer = serializer_class(data=self.request.data, **options)
+        serializer.is_valid(raise_exception=True)
+        return dict(serializer.validated_data)
 
     def validate_query(self, serializer_class: SerializerClass) -> dict[str, Any]:
         parameters = self.request.query_params.items()
         query = {underscoreize_name(name): value for name, value in parameters}
-        return self._validate(serializer_class(data=query))
-
-    def _validate(self, serializer: BaseSerializer[Any]) -> dict[str, Any]:
-        serializer.is_valid(raise_exception=True)
-        return dict(serializer.validated_data)
+        return dict(_get_query_serializer(serializer_class, get_language()).run_validation(query))
 
     def respond_with_page(
         self,

@@ -26,7 +26,6 @@ class ListedStore(NamedTuple):
 class Listing(NamedTuple):
     store: ListedStore
     id: UUID
-    status: str
     postal_code: str
     town: str
     approximate_lat: float

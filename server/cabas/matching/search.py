@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime
+from math import sqrt
 from typing import NamedTuple
 from uuid import UUID
 
@@ -19,7 +20,7 @@ from cabas.deliveries.models import (
     MAX_WINDOW_HORIZON,
 )
 from cabas.geography.distance import ROAD_FACTOR, Point, measure_great_circle_km
-from cabas.geography.travel import count_nearby_population
+from cabas.geography.travel import POPULATION_RADIUS_KM, count_nearby_population
 from cabas.matching.expressions import (
     MAX_EXTRA_GREAT_CIRCLE_KM,
     PathKm,
@@ -34,8 +35,7 @@ from cabas.routes.schedule import list_departures
 
 STORE = "store_"
 DROP_OFF = "approximate_"
-CITY_POPULATION = 150_000
-CITY_TRIAL_RADIUS_KM = 1.5
+TRIAL_POPULATION = 75_000  # The inhabitants of the first circle that a nearby search tries.
 
 
 class SortOrder(models.TextChoices):
@@ -87,15 +87,13 @@ def search_nearby(
 
 
 def _list_trial_radii(origin: Point, radius_km: float, options: SearchOptions) -> list[float]:
-    """In a city, look close by first: a full page of the closest rows is the same at any radius."""
-    short_radius_km = CITY_TRIAL_RADIUS_KM + (options.cursor.sort_key if options.cursor else 0)
-    if (
-        options.sort == SortOrder.CLOSEST
-        and short_radius_km < radius_km
-        and count_nearby_population(origin) >= CITY_POPULATION
-    ):
-        return [short_radius_km, radius_km]
-    return [radius_km]
+    """Look close by first: a full page of the closest rows is the same at any radius."""
+    if options.sort != SortOrder.CLOSEST:
+        return [radius_km]
+    trial_km = POPULATION_RADIUS_KM * sqrt(TRIAL_POPULATION / count_nearby_population(origin))
+    if options.cursor:
+        trial_km += options.cursor.sort_key
+    return [trial_km, radius_km] if 0 < trial_km < radius_km else [radius_km]
 
 
 def search_along_route(*, user: User, route: Route, options: SearchOptions) -> SearchPage:

@@ -37,6 +37,9 @@ SEGMENT_CONDITIONS = {
     Segment.UNDER_WAY: Q(status=DeliveryStatus.COLLECTED) | IS_AWAITING_RETURN,
     Segment.DONE: Q(ended_at__isnull=False) & ~IS_AWAITING_RETURN,
 }
+GIVEN_STARS = Subquery(
+    Rating.objects.filter(delivery=OuterRef("pk"), source=RatingSource.RETAILER).values("stars")
+)
 # One text value, because a pagination cursor holds a single field.
 PRIORITY = Concat(
     Case(When(attention__isnull=False, then=Value("0")), default=Value("1")),
@@ -63,23 +66,23 @@ LISTED_FIELDS = (
 )
 
 
-def select_orders(*, store: Store) -> QuerySet[Delivery]:
+def select_orders(*, store: Store, segment: Segment | None = None) -> QuerySet[Delivery]:
     """Return the deliveries of `store`, with `attention` and `given_stars`."""
+    orders = store.deliveries.select_related("deliverer").annotate(
+        attention=Value(None, TextField()) if segment == Segment.DONE else _build_attention(),
+        given_stars=GIVEN_STARS,
+    )
+    return orders.filter(SEGMENT_CONDITIONS[segment]) if segment else orders
+
+
+def _build_attention() -> Case:
     now = timezone.now()
     starts_soon = Q(window_start__lte=now + UNBOOKED_WARNING_NOTICE)
-    store_ratings = Rating.objects.filter(delivery=OuterRef("pk"), source=RatingSource.RETAILER)
-    return store.deliveries.select_related("deliverer").annotate(
-        attention=Case(
-            When(starts_soon, status=DeliveryStatus.OPEN, then=Value(Attention.NO_DELIVERER)),
-            When(starts_soon, status=DeliveryStatus.BOOKED, then=Value(Attention.NOT_READY)),
-            When(
-                status=DeliveryStatus.COLLECTED,
-                window_end__lt=now,
-                then=Value(Attention.OVERDUE),
-            ),
-            When(IS_AWAITING_RETURN, then=Value(Attention.AWAITING_RETURN)),
-        ),
-        given_stars=Subquery(store_ratings.values("stars")),
+    return Case(
+        When(starts_soon, status=DeliveryStatus.OPEN, then=Value(Attention.NO_DELIVERER)),
+        When(starts_soon, status=DeliveryStatus.BOOKED, then=Value(Attention.NOT_READY)),
+        When(status=DeliveryStatus.COLLECTED, window_end__lt=now, then=Value(Attention.OVERDUE)),
+        When(IS_AWAITING_RETURN, then=Value(Attention.AWAITING_RETURN)),
     )
 
 
@@ -92,10 +95,8 @@ def list_orders(
     search: str = "",
 ) -> QuerySet[Delivery]:
     """Without `day`, a search or a list of all segments goes back `RECENT_PERIOD` only."""
-    orders = select_orders(store=store).only(*LISTED_FIELDS)
+    orders = select_orders(store=store, segment=segment).only(*LISTED_FIELDS)
     orders = orders.filter(_build_day_condition(store, day))
-    if segment:
-        orders = orders.filter(SEGMENT_CONDITIONS[segment])
     if status:
         orders = orders.filter(status=status)
     if day is None and (search or segment is None):

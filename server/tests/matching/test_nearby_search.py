@@ -167,3 +167,14 @@ def test_search_returns_422_naming_the_invalid_field(deliverer_client, query, fi
 @pytest.mark.parametrize("position", [{"lat": 90, "lon": 0}, {"lat": -17, "lon": -180}])
 def test_search_returns_an_empty_list_at_the_pole_and_the_antimeridian(deliverer_client, position):
     assert list_result_ids(deliverer_client, **position) == []
+
+
+def test_radius_error_follows_the_language_of_each_request(deliverer_client):
+    english, french = (
+        deliverer_client.get(
+            "/deliveries", {**NANTES, "radius": 51}, headers={"Accept-Language": language}
+        ).json()["fieldErrors"]
+        for language in ("en", "fr")
+    )
+
+    assert english != french

@@ -1,4 +1,3 @@
-from copy import copy
 from typing import Any
 
 import orjson
@@ -13,6 +12,7 @@ from cabas.api.deliverer.delivery_summary import DeliverySummarySerializer, Offe
 from cabas.api.formats import encode_json
 from cabas.api.views import DelivererView
 from cabas.core.fields import FiniteFloatField, LatitudeField, LongitudeField, UtcDateTimeField
+from cabas.deliveries.models import DeliveryStatus
 from cabas.geography.distance import Point
 from cabas.geography.locations import locate_postal_code
 from cabas.matching.errors import SearchOriginRequiredError
@@ -59,10 +59,6 @@ class SearchQuerySerializer(serializers.Serializer[Any]):
     )
     cursor = CursorField(required=False)
 
-    def get_fields(self) -> dict[str, Any]:
-        """Copy the flat fields shallowly; the default deep copy constructs each one again."""
-        return {name: copy(field) for name, field in self._declared_fields.items()}
-
 
 class DeliveryOfferSerializer(DeliverySummarySerializer):
     offer = OfferSerializer()
@@ -73,7 +69,7 @@ def serialize_offer(listing: Listing, offer: Offer) -> dict[str, Any]:
     store = listing.store
     return {
         "id": listing.id,
-        "status": listing.status,
+        "status": DeliveryStatus.OPEN.value,
         "store": {
             "id": store.id,
             "name": store.name,
