@@ -14,7 +14,7 @@ from cabas.matching.route_selectors import filter_passing_routes
 from cabas.matching.rules import is_on_route
 from cabas.notifications.kinds import NotificationKind
 from cabas.notifications.models import Notification
-from cabas.notifications.services import notify_users
+from cabas.notifications.services import send_notifications
 from cabas.routes.models import Route
 
 MAX_ALERTS_PER_DAY = 5
@@ -52,16 +52,24 @@ def _announce_delivery(delivery: Delivery) -> None:
         now = timezone.now()
         if not _filter_unannounced().filter(id=delivery.id).update(route_alerts_sent_at=now):
             return
-        for user_id in active_user_ids - _find_users_at_limit(active_user_ids, now):
-            notify_users(
-                user_ids=[user_id],
-                kind=NotificationKind.ROUTE_ALERT,
-                subject_id=delivery.id,
-                store_name=delivery.store.name,
-                amount_cents=delivery.tip_cents,
-                route_name=route_by_user_id[user_id].name,
-                route_id=str(route_by_user_id[user_id].id),
-            )
+        user_ids = active_user_ids - _find_users_at_limit(active_user_ids, now)
+        send_notifications(
+            [_build_alert(delivery, route_by_user_id[user_id]) for user_id in user_ids]
+        )
+
+
+def _build_alert(delivery: Delivery, route: Route) -> Notification:
+    return Notification(
+        user_id=route.user_id,
+        kind=NotificationKind.ROUTE_ALERT,
+        subject_id=delivery.id,
+        params={
+            "store_name": delivery.store.name,
+            "amount_cents": delivery.tip_cents,
+            "route_name": route.name,
+            "route_id": str(route.id),
+        },
+    )
 
 
 def _find_users_at_limit(user_ids: set[UUID], now: datetime) -> set[UUID]:

@@ -20,18 +20,24 @@ def notify_users(
     subject_id: UUID | None = None,
     **params: str | int,
 ) -> None:
-    """Store a notification for each user in the current transaction; push it after the commit.
+    """Send each user the same notification.
 
-    `params` fill the template of `kind`: `amount_cents` is rendered as `%(amount)s`. A route alert
-    also carries `route_id`.
+    `params` fill the template of `kind`: `amount_cents` is rendered as `%(amount)s`.
     """
-    now = timezone.now()
-    notifications = Notification.objects.bulk_create(
-        Notification(
-            user_id=user_id, kind=kind, subject_id=subject_id, params=params, push_due_at=now
-        )
-        for user_id in user_ids
+    send_notifications(
+        [
+            Notification(user_id=user_id, kind=kind, subject_id=subject_id, params=params)
+            for user_id in user_ids
+        ]
     )
+
+
+def send_notifications(notifications: list[Notification]) -> None:
+    """Store the unsaved `notifications` in the current transaction; push them after the commit."""
+    now = timezone.now()
+    for notification in notifications:
+        notification.push_due_at = now
+    Notification.objects.bulk_create(notifications)
     for notification in notifications:
         publish_change(get_user_group(notification.user_id), Topic.NOTIFICATIONS)
     if notifications:

@@ -8,7 +8,7 @@ from cabas.notifications.kinds import NotificationKind
 from cabas.notifications.models import Notification
 from config.celery import TASK_INTERVAL_SECONDS
 from tests.deliveries.factories import DeliveryFactory
-from tests.helpers import run_concurrently
+from tests.helpers import count_queries, run_concurrently
 from tests.matching.helpers import parse_paris_time
 from tests.routes.factories import RouteFactory
 
@@ -26,6 +26,16 @@ def test_alert_names_the_delivery_and_the_route_to_its_owner():
     alert = alerts.get()
     assert (alert.user, alert.subject_id) == (route.user, delivery.id)
     assert alert.params["route_id"] == str(route.id)
+
+
+def test_query_count_is_equal_for_1_and_20_drivers():
+    RouteFactory()
+    DeliveryFactory()
+    expected_count = count_queries(send_route_alerts)
+    RouteFactory.create_batch(19)
+    DeliveryFactory()
+
+    assert count_queries(send_route_alerts) == expected_count
 
 
 def test_alerts_are_swept_more_than_once_a_minute():

@@ -38,6 +38,15 @@ def test_search_accepts_a_postal_code_instead_of_a_position(deliverer_client):
     assert list_result_ids(deliverer_client, postalCode="44 000") == list_ids(delivery)
 
 
+def test_repeated_search_lists_a_new_delivery_at_once(deliverer_client):
+    for _ in range(15):  # PostgreSQL reuses a plan from the eleventh execution.
+        list_result_ids(deliverer_client, **NANTES)
+
+    delivery = DeliveryFactory()
+
+    assert list_result_ids(deliverer_client, **NANTES) == list_ids(delivery)
+
+
 def test_search_omits_booked_deliveries(deliverer_client):
     DeliveryFactory(booked=True)
 

@@ -111,6 +111,12 @@ def test_import_query_count_is_equal_for_1_and_20_rows(staff_client):
     )
 
 
+def test_import_creates_2000_rows(staff_client):
+    import_file(staff_client, build_csv(*build_rows(2000)))
+
+    assert Delivery.objects.count() == 2000
+
+
 def test_import_is_refused_over_2000_rows(staff_client):
     response = import_file(staff_client, build_csv(*build_rows(2001)))
 
