@@ -101,6 +101,10 @@ test('transfer reopened after a lost response', async ({ openApp, t }) => {
   await app.getButton(t('common.back')).click();
   await app.getButton(t('wallet.transfer.open')).click();
   await capture(app, 'transfer-unconfirmed');
+
+  await app.getByLabel(t('wallet.transfer.amount'), { exact: true }).fill('5');
+  await app.getButton(t('common.continue')).click();
+  await capture(app, 'transfer-retry');
 });
 
 test('saved bank account, then offline', async ({ openApp, t }) => {

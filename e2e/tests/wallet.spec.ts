@@ -1,4 +1,12 @@
-import { type App, createDeliverer, dropResponses, expect, PASSWORD, test } from '../support';
+import {
+  type App,
+  createDeliverer,
+  dropResponses,
+  expect,
+  holdRequests,
+  PASSWORD,
+  test,
+} from '../support';
 import { addBankAccount, createPaidDeliverer, IBAN } from '../support/wallet';
 
 async function openTransfer(app: App): Promise<void> {
@@ -67,6 +75,21 @@ test('retrying in a reopened form after a lost response creates one transfer', a
 
   await expect(app.getByTestId('balance')).toHaveText('€7.40');
   await expect(app.getButton(/Bank transfer/)).toHaveCount(1);
+});
+
+test('a reopened form waits for the transfer that is still being sent', async ({ openApp }) => {
+  const account = await createPaidDeliverer(1240);
+  await addBankAccount(account);
+  const app = await openApp({ account });
+  await openTransfer(app);
+  await app.getByLabel('Amount').fill('5');
+  await holdRequests(app, 'POST /wallet/withdrawals');
+  await confirmTransfer(app);
+
+  await app.getButton('Back').click();
+  await app.getButton('Transfer').click();
+
+  await expect(app.getButton('Continue')).toBeDisabled();
 });
 
 test('replacing the bank account shows the new masked IBAN', async ({ openApp }) => {

@@ -1,4 +1,4 @@
-import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useIsMutating, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { api, type Page, type Schema } from '../../services/api';
@@ -15,11 +15,14 @@ export type Transaction = Schema<'WalletTransaction'>;
 type WithdrawalAttempt = { amountCents: number; idempotencyKey: string; expiresAt: number };
 
 type Withdrawal = ApiMutation<Transaction, Schema<'WithdrawalRequest'>> & {
+  /** Also true for a request sent from a form that has since been closed. */
+  isSending: boolean;
   /** The amount of the last withdrawal, while its outcome is unknown. */
   unconfirmedCents: number | undefined;
 };
 
 const WALLET_KEY = ['wallet', 'summary'] as const;
+const WITHDRAWAL_KEY = ['wallet', 'withdrawal'];
 /** Must be shorter than the 7 days for which the server keeps an idempotency key. */
 const ATTEMPT_LIFETIME_MS = 24 * 60 * 60 * 1000;
 
@@ -79,23 +82,20 @@ export function useWithdrawal(): Withdrawal {
   const cacheTransaction = useCacheTransaction();
   const [storedAttempt, storeAttempt] = useAccountPreference<WithdrawalAttempt>('withdrawal');
   const [mountedAt] = useState(Date.now);
-  const unconfirmed = storedAttempt && storedAttempt.expiresAt > mountedAt ? storedAttempt : null;
+  const openAttempt = storedAttempt && storedAttempt.expiresAt > mountedAt ? storedAttempt : null;
+  const isSending = useIsMutating({ mutationKey: WITHDRAWAL_KEY }) > 0;
 
   const mutation = useApiMutation({
+    mutationKey: WITHDRAWAL_KEY,
     async mutationFn(body: Schema<'WithdrawalRequest'>, newKey) {
-      const attempt =
-        unconfirmed?.amountCents === body.amountCents
-          ? unconfirmed
-          : { ...body, idempotencyKey: newKey, expiresAt: Date.now() + ATTEMPT_LIFETIME_MS };
-      storeAttempt(attempt);
+      const idempotencyKey =
+        openAttempt?.amountCents === body.amountCents ? openAttempt.idempotencyKey : newKey;
+      storeAttempt({ ...body, idempotencyKey, expiresAt: Date.now() + ATTEMPT_LIFETIME_MS });
       try {
-        return await api.post('/wallet/withdrawals', {
-          body,
-          idempotencyKey: attempt.idempotencyKey,
-        });
+        return await api.post('/wallet/withdrawals', { body, idempotencyKey });
       } catch (error) {
         // A refusal says nothing about the outcome of an earlier attempt.
-        if (error instanceof ApiError && !error.isOutcomeUnknown) storeAttempt(unconfirmed);
+        if (error instanceof ApiError && !error.isOutcomeUnknown) storeAttempt(openAttempt);
         throw error;
       }
     },
@@ -105,5 +105,5 @@ export function useWithdrawal(): Withdrawal {
     },
     invalidates: ['wallet', 'account'],
   });
-  return { ...mutation, unconfirmedCents: unconfirmed?.amountCents };
+  return { ...mutation, isSending, unconfirmedCents: openAttempt?.amountCents };
 }

@@ -146,6 +146,12 @@ describe('after a lost response', () => {
     expect(await screen.findByText(UNCONFIRMED_WARNING)).toBeOnTheScreen();
   });
 
+  test('says in the confirmation that the same amount is a retry', async () => {
+    await submitAmount('5');
+
+    expect(await screen.findByText('Retry your transfer of €5.00?')).toBeOnTheScreen();
+  });
+
   test('repeats the idempotency key after a restart', async () => {
     restartApp();
 

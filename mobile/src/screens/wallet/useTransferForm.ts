@@ -39,7 +39,7 @@ export function useTransferForm({
   const dialog = useDialog();
   const { haptics } = useDevice();
   const withdrawal = useWithdrawal();
-  const { unconfirmedCents } = withdrawal;
+  const { isSending, unconfirmedCents } = withdrawal;
   const form = useForm({ resolver: zodResolver(schema), defaultValues: { amount: '' } });
   const isConfirming = useRef(false);
 
@@ -57,10 +57,11 @@ export function useTransferForm({
     }
 
     Keyboard.dismiss();
+    const textKey = isRetry ? 'wallet.transfer.retry' : 'wallet.transfer.confirmation';
     const isConfirmed = await dialog.confirm({
       icon: Landmark,
-      title: t('wallet.transfer.confirmation.title', { amount: formatMoney(amountCents) }),
-      message: t('wallet.transfer.confirmation.message', {
+      title: t(`${textKey}.title`, { amount: formatMoney(amountCents) }),
+      message: t(`${textKey}.message`, {
         name: bankAccount.holderName,
         iban: bankAccount.maskedIban,
       }),
@@ -87,7 +88,6 @@ export function useTransferForm({
     isConfirming.current = false;
   }
 
-  const isSending = withdrawal.isPending;
   const warning =
     unconfirmedCents && !isSending
       ? t('wallet.transfer.unconfirmed', { amount: formatMoney(unconfirmedCents) })
