@@ -4,6 +4,7 @@ from django.utils import timezone
 from cabas.accounts.mail import send_set_password_mail
 from cabas.accounts.models import AuthToken, User, VerificationCode
 from cabas.accounts.tokens import TOKEN_IDLE_LIFETIME
+from cabas.core.deletion import delete_in_batches
 
 
 @shared_task(autoretry_for=(OSError,), retry_backoff=30, max_retries=5)
@@ -15,4 +16,4 @@ def send_password_reset_mail(user_id: str) -> None:
 def delete_expired_credentials() -> None:
     now = timezone.now()
     VerificationCode.objects.filter(expires_at__lte=now).delete()
-    AuthToken.objects.filter(last_used_at__lte=now - TOKEN_IDLE_LIFETIME).delete()
+    delete_in_batches(AuthToken.objects.filter(last_used_at__lte=now - TOKEN_IDLE_LIFETIME))

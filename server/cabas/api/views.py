@@ -1,6 +1,6 @@
 """Base views. The base class that a view extends decides which roles can call it."""
 
-from collections.abc import Callable, Iterable
+from collections.abc import Callable, Hashable, Iterable
 from functools import cache, cached_property
 from typing import Any, cast
 
@@ -55,7 +55,8 @@ class BaseView(APIView):
     def validate_query(self, serializer_class: SerializerClass) -> dict[str, Any]:
         parameters = self.request.query_params.items()
         query = {underscoreize_name(name): value for name, value in parameters}
-        return dict(_get_query_serializer(serializer_class, get_language()).run_validation(query))
+        serializer = _get_query_serializer(cast(Hashable, serializer_class), get_language())
+        return dict(serializer.run_validation(query))
 
     def respond_with_page(
         self,

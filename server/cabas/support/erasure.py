@@ -5,6 +5,7 @@ from django.core.files.storage import default_storage
 from django.db import transaction
 
 from cabas.accounts.models import User
+from cabas.core.deletion import delete_in_batches
 from cabas.core.live import AGENTS_GROUP, Topic, publish_change
 from cabas.notifications.kinds import NotificationKind
 from cabas.notifications.services import delete_notifications
@@ -16,6 +17,7 @@ def erase_support_data(*, user: User) -> None:
     """Delete the thread and photos of `user`, and blank the agents' reasons about them."""
     for thread in Thread.objects.filter(user=user):
         delete_notifications(kind=NotificationKind.SUPPORT_REQUEST, subject_id=thread.id)
+        delete_in_batches(thread.messages.all())
         thread.delete()
     AgentAction.objects.filter(user=user).update(reason="")
     transaction.on_commit(partial(_delete_photos, user.id))

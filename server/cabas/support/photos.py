@@ -28,16 +28,16 @@ def reencode_photo(upload: File[bytes]) -> ContentFile[bytes]:
         raise PhotoFileTooLargeError
     content = upload.read()
     _check_header(content)
-    encoder = subprocess.run(
+    result = subprocess.run(
         [sys.executable, "-P", photo_encoder.__file__],
         input=content,
-        capture_output=True,
+        stdout=subprocess.PIPE,
         timeout=ENCODER_TIMEOUT_SECONDS,
     )
-    if encoder.returncode == photo_encoder.DECODING_ERROR_EXIT_CODE:
+    if result.returncode == photo_encoder.DECODING_ERROR_EXIT_CODE:
         raise InvalidPhotoError
-    encoder.check_returncode()
-    return ContentFile(encoder.stdout, name="photo.jpg")
+    result.check_returncode()
+    return ContentFile(result.stdout, name="photo.jpg")
 
 
 def _check_header(content: bytes) -> None:

@@ -217,9 +217,8 @@ class Migration(migrations.Migration):
         migrations.AddIndex(
             model_name="delivery",
             index=models.Index(
-                condition=models.Q(("status", "open")),
-                fields=["store", "window_end"],
-                include=("id", "window_start", "approximate_lat", "approximate_lon", "tip_cents"),
+                condition=models.Q(("ended_at", None)),
+                fields=["store", "status", "window_end"],
                 name="delivery_search",
             ),
         ),
