@@ -19,6 +19,14 @@ async function confirmTransfer(app: App): Promise<void> {
   await app.getButton('Confirm the transfer').click();
 }
 
+async function sendFiveEurosAndDropResponse(app: App): Promise<void> {
+  await app.getByLabel('Amount').fill('5');
+  const restoreResponses = await dropResponses(app, 'POST /wallet/withdrawals');
+  await confirmTransfer(app);
+  await expect(app.getByText(/We could not confirm your transfer of €5.00/)).toBeVisible();
+  restoreResponses();
+}
+
 test('withdrawing the whole balance leaves zero and a pending transfer', async ({ openApp }) => {
   const app = await openApp({ account: await createPaidDeliverer(1240) });
   await openTransfer(app);
@@ -41,11 +49,7 @@ test('retrying after a lost response creates one transfer', async ({ openApp }) 
   await addBankAccount(account);
   const app = await openApp({ account });
   await openTransfer(app);
-  await app.getByLabel('Amount').fill('5');
-  const restoreResponses = await dropResponses(app, 'POST /wallet/withdrawals');
-  await confirmTransfer(app);
-  await expect(app.getByText(/We could not confirm your transfer of €5.00/)).toBeVisible();
-  restoreResponses();
+  await sendFiveEurosAndDropResponse(app);
 
   await confirmTransfer(app);
   await app.getButton('Done').click();
@@ -61,11 +65,7 @@ test('retrying in a reopened form after a lost response creates one transfer', a
   await addBankAccount(account);
   const app = await openApp({ account });
   await openTransfer(app);
-  await app.getByLabel('Amount').fill('5');
-  const restoreResponses = await dropResponses(app, 'POST /wallet/withdrawals');
-  await confirmTransfer(app);
-  await expect(app.getByText(/We could not confirm your transfer of €5.00/)).toBeVisible();
-  restoreResponses();
+  await sendFiveEurosAndDropResponse(app);
   await app.getButton('Back').click();
 
   await app.getButton('Transfer').click();
